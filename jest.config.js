@@ -1,0 +1,44 @@
+/** Packages that publish only ES modules or untranspiled source for React Native. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@?expo',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+];
+
+const sharedOptions = {
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/dist/'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/guards.ts'],
+};
+
+const SCREEN_TEST_PATTERN = '<rootDir>/test/**/*.test.tsx';
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [SCREEN_TEST_PATTERN],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeMocks.ts'],
+  };
+}
+
+module.exports = {
+  // The first render in a test file loads and transforms React Native.
+  testTimeout: 120_000,
+  projects: [
+    { ...sharedOptions, displayName: 'logic', testMatch: ['<rootDir>/test/**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,12 @@
+import type { Library } from '../types';
+
+export const EMPTY_LIBRARY: Library = {
+  books: [],
+  cards: {},
+  tags: [],
+  topics: [],
+  importRuns: [],
+  exportRecords: [],
+  tombstones: [],
+  settings: { reviewPool: 'all_unmastered', lastExportFormat: 'md', appearance: 'system', lastBackupAt: null },
+};

@@ -1,0 +1,48 @@
+/** Long synchronous work that yields its progress, from 0 to 1, wherever it can be paused. */
+export type Task<Result> = Generator<number, Result, void>;
+
+export interface TaskOptions {
+  onProgress?: (progress: number) => void;
+  signal?: AbortSignal;
+}
+
+/** How long a task runs before it lets the event loop handle input and rendering. */
+const TIME_SLICE_MS = 25;
+
+export class TaskCancelledError extends Error {
+  override name = 'TaskCancelledError';
+}
+
+/** Runs `task` in time slices. Rejects with `TaskCancelledError` once `signal` is aborted. */
+export async function runTask<Result>(
+  task: Task<Result>,
+  { onProgress, signal }: TaskOptions = {},
+): Promise<Result> {
+  let sliceStart = Date.now();
+  for (;;) {
+    if (signal?.aborted) throw new TaskCancelledError('The task was cancelled through its signal');
+    const step = task.next();
+    if (step.done) return step.value;
+    if (Date.now() - sliceStart < TIME_SLICE_MS) continue;
+    onProgress?.(step.value);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceStart = Date.now();
+  }
+}
+
+/** Runs `task` to its end without pausing. */
+export function runTaskSync<Result>(task: Task<Result>): Result {
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Maps the progress of `task` onto the range from `start` to `end` of an enclosing task. */
+export function* scaleProgress<Result>(task: Task<Result>, start: number, end: number): Task<Result> {
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+    yield start + step.value * (end - start);
+  }
+}
