@@ -36,7 +36,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     lastReviewedAt: null,
     tagIds: [],
     dedupeKey: formatDedupeKey({ bookId, location, keyText: getKeyText(excerpt) }),
-    source: null,
+    source: { format: 'manual', page: null, notes: [], tagHashes: [] },
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
     ...overrides,

@@ -9,6 +9,9 @@ export interface TaskOptions {
 /** How long a task runs before it lets the event loop handle input and rendering. */
 const TIME_SLICE_MS = 25;
 
+/** How many records a task handles between two yields. */
+export const ITEMS_PER_STEP = 200;
+
 export class TaskCancelledError extends Error {
   override name = 'TaskCancelledError';
 }
@@ -44,5 +47,13 @@ export function* scaleProgress<Result>(task: Task<Result>, start: number, end: n
     const step = task.next();
     if (step.done) return step.value;
     yield start + step.value * (end - start);
+  }
+}
+
+/** Calls `visit` for each of `items`, yielding between batches. */
+export function* visitItems<Item>(items: Item[], visit: (item: Item) => void): Task<void> {
+  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
+    items.slice(start, start + ITEMS_PER_STEP).forEach((item) => visit(item));
+    yield start / items.length;
   }
 }

@@ -3,7 +3,7 @@
 
 export const CARD_KINDS = ['highlight', 'note', 'bookmark'] as const;
 export const CARD_STATUSES = ['new', 'reviewing', 'mastered'] as const;
-export const IMPORT_FORMATS = ['kindle', 'kindle_notebook', 'readwise', 'koreader', 'kobo'] as const;
+export const SOURCE_FORMATS = ['manual', 'kindle', 'kindle_notebook', 'readwise', 'koreader', 'kobo'] as const;
 export const SCOPE_TYPES = ['book', 'tag'] as const;
 export const EXPORT_FORMATS = ['md', 'txt'] as const;
 export const REVIEW_POOLS = ['all_unmastered', 'review_list'] as const;
@@ -11,7 +11,7 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export type CardKind = (typeof CARD_KINDS)[number];
 export type CardStatus = (typeof CARD_STATUSES)[number];
-export type ImportFormat = (typeof IMPORT_FORMATS)[number];
+export type SourceFormat = (typeof SOURCE_FORMATS)[number];
 export type ScopeType = (typeof SCOPE_TYPES)[number];
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 export type ReviewPool = (typeof REVIEW_POOLS)[number];
@@ -29,12 +29,18 @@ export interface Book {
   updatedAt: string;
 }
 
-/** What an import recorded about a card. Edits never change it. */
+/** Identifies a note that an import appended to a comment. */
+export interface NoteFingerprint {
+  textHash: string;
+  location: string | null;
+}
+
+/** Where a card came from, and what imports gave it. Edits never change it, so a re-import cannot undo them. */
 export interface CardSource {
-  format: ImportFormat;
+  format: SourceFormat;
   page: number | null;
-  /** `hashText` of each normalised note that an import appended to the comment. */
-  noteHashes: string[];
+  notes: NoteFingerprint[];
+  tagHashes: string[];
 }
 
 export interface Card {
@@ -54,8 +60,7 @@ export interface Card {
   tagIds: string[];
   /** Built once from the original location and excerpt, so that an edited card is still a duplicate. */
   dedupeKey: string;
-  /** Null for a card that the reader typed. */
-  source: CardSource | null;
+  source: CardSource;
   /** Position in the book from 0 to 1, for formats that have neither locations nor pages. */
   progress?: number;
   createdAt: string;
@@ -106,13 +111,12 @@ export interface Settings {
 
 /** Identifies a deleted card to later imports. Holds no readable text. */
 export interface Tombstone {
-  /** `hashBookIdentity` of each title and author that the card's book was known by. */
-  bookHashes: string[];
+  bookId: string;
   /** `hashText` of the text part of the card's `dedupeKey`. */
   textHash: string;
-  /** The location part of the card's `dedupeKey`, if it is numeric. */
+  /** The numeric range in the location part of the card's `dedupeKey`. */
   location: string | null;
-  source: CardSource | null;
+  source: CardSource;
 }
 
 /** Everything that is stored. Each property is one storage collection. */
@@ -127,6 +131,8 @@ export interface Library {
   /** Oldest first. */
   exportRecords: ExportRecord[];
   tombstones: Tombstone[];
+  /** The `sourceHashes` of deleted books. */
+  deletedBookHashes: string[];
   settings: Settings;
 }
 

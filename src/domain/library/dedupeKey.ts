@@ -1,18 +1,18 @@
-import { normalizeText } from '../text';
+import { takeCodeUnits } from '../text';
 
 const KEY_TEXT_LENGTH = 200;
 /** Occurs in no part of a key: a location is one line, and normalised text has no line breaks. */
 const SEPARATOR = '\n';
 
-export interface DedupeKeyParts {
+interface DedupeKeyParts {
   bookId: string;
   location: string | null;
   /** The result of `getKeyText`. */
   keyText: string;
 }
 
-export function getKeyText(excerpt: string): string {
-  return normalizeText(excerpt).slice(0, KEY_TEXT_LENGTH);
+export function getKeyText(normalizedExcerpt: string): string {
+  return takeCodeUnits(normalizedExcerpt, KEY_TEXT_LENGTH);
 }
 
 export function formatDedupeKey({ bookId, location, keyText }: DedupeKeyParts): string {

@@ -8,5 +8,6 @@ export const EMPTY_LIBRARY: Library = {
   importRuns: [],
   exportRecords: [],
   tombstones: [],
+  deletedBookHashes: [],
   settings: { reviewPool: 'all_unmastered', lastExportFormat: 'md', appearance: 'system', lastBackupAt: null },
 };

@@ -1,0 +1,115 @@
+import { hashText } from '../../hash';
+import { formatLocation } from '../../location';
+import { normalizeText } from '../../text';
+import type { Card, ChangeContext, SourceFormat, Tombstone } from '../../types';
+import { getPageNumber } from '../page';
+import type { Entry } from './entry';
+import { addImportedTag, appendImportedNote, createImportedCard, getNoteFingerprint } from './importedCard';
+import { KnownCardIndex, type KnownCard } from './KnownCardIndex';
+import { ZERO_COUNTS, type ImportCounts, type ImportOptions } from './types';
+
+export interface PlanningContext extends ChangeContext, ImportOptions {
+  format: SourceFormat;
+  /** Returns the id of the tag named `name`, which is created if necessary. */
+  getTagId: (name: string) => string;
+}
+
+/** Compares consolidated entries with one book of the library, and collects the resulting changes. */
+export class BookPlanner {
+  readonly counts: ImportCounts = { ...ZERO_COUNTS };
+  readonly changedCardsById = new Map<string, Card>();
+  readonly restoredTombstones: Tombstone[] = [];
+
+  private readonly storedCardsById = new Map<string, Card>();
+  private readonly knownCards = new KnownCardIndex();
+  private readonly bookId: string;
+  private readonly context: PlanningContext;
+
+  constructor(bookId: string, context: PlanningContext) {
+    this.bookId = bookId;
+    this.context = context;
+  }
+
+  addStoredCard(card: Card): void {
+    this.storedCardsById.set(card.id, card);
+    this.knownCards.addCard(card);
+  }
+
+  addTombstone(tombstone: Tombstone): void {
+    this.knownCards.addTombstone(tombstone);
+    if (!this.context.shouldRestoreDeleted) this.knownCards.addNotes(tombstone.source);
+  }
+
+  planEntry(entry: Entry): void {
+    const matches = this.knownCards.findMatches(entry, this.context.format);
+    let card = this.findCard(matches);
+    if (card) {
+      this.counts.duplicateCount += 1;
+    } else if (matches.length === 0 || this.context.shouldRestoreDeleted) {
+      card = this.addCard(entry, matches);
+    } else {
+      this.counts.leftOutCount += 1 + entry.notes.length;
+      return;
+    }
+    for (const name of entry.clipping.tags ?? []) card = this.planTag(name, card, matches);
+    for (const note of entry.notes) card = this.planNote(note, card, matches);
+  }
+
+  private findCard(matches: KnownCard[]): Card | undefined {
+    const cardId = matches.find((match) => match.cardId)?.cardId;
+    return cardId ? (this.changedCardsById.get(cardId) ?? this.storedCardsById.get(cardId)) : undefined;
+  }
+
+  private addCard(entry: Entry, matches: KnownCard[]): Card {
+    const card = createImportedCard(entry, this.bookId, this.context.format, this.context);
+    this.changedCardsById.set(card.id, card);
+    this.knownCards.addCard(card);
+    for (const { tombstone } of matches) if (tombstone) this.restoredTombstones.push(tombstone);
+    this.counts.addedCount += 1;
+    return card;
+  }
+
+  private updateCard(card: Card): Card {
+    const updatedCard = { ...card, updatedAt: this.context.now };
+    this.changedCardsById.set(card.id, updatedCard);
+    return updatedCard;
+  }
+
+  private planTag(name: string, card: Card, matches: KnownCard[]): Card {
+    const tagHash = hashText(normalizeText(name));
+    if ([card, ...matches].some(({ source }) => source.tagHashes.includes(tagHash))) return card;
+    return this.updateCard(addImportedTag(card, this.context.getTagId(name), tagHash));
+  }
+
+  private planNote(note: Entry, card: Card, matches: KnownCard[]): Card {
+    if (this.wasAttached(note, card, matches)) {
+      this.counts.duplicateCount += 1;
+      return card;
+    }
+    const annotatedCard = this.wasOwnCard(note) ? null : appendImportedNote(card, note);
+    if (!annotatedCard) {
+      this.planEntry(note);
+      return card;
+    }
+    this.counts.attachedNoteCount += 1;
+    return this.updateCard(annotatedCard);
+  }
+
+  private wasAttached(note: Entry, card: Card, matches: KnownCard[]): boolean {
+    const fingerprint = getNoteFingerprint(note);
+    // As a file grows, a new highlight can become the best target for a note that has joined another.
+    if (!note.clipping.parent && this.knownCards.hasNote(fingerprint)) return true;
+    return [card, ...matches].some(({ source }) =>
+      source.notes.some(({ textHash }) => textHash === fingerprint.textHash),
+    );
+  }
+
+  /** Whether an earlier import stored `note` as a card, because it had no highlight or did not fit. */
+  private wasOwnCard(note: Entry): boolean {
+    const location = formatLocation(note.clipping.location);
+    const page = getPageNumber(note.clipping);
+    return this.knownCards
+      .findMatches(note, this.context.format)
+      .some((match) => match.location === location && match.source.page === page);
+  }
+}

@@ -1,0 +1,70 @@
+// The planning rules that look only at the file: repeats, versions, and which highlight a note belongs to.
+import { scaleProgress, visitItems, type Task } from '../../task';
+import { normalizeText } from '../../text';
+import type { Clipping } from '../types';
+import { resolveEntry, type Entry } from './entry';
+import { selectNoteTarget } from './noteTarget';
+import { PositionIndex } from './PositionIndex';
+import { isLaterVersion } from './versions';
+
+export interface ConsolidatedBook {
+  /** The entries that can become cards: highlights with their notes, and notes without a highlight. */
+  entries: Entry[];
+  repeatCount: number;
+  mergedVersionCount: number;
+}
+
+function isRepeat(earlier: Entry, later: Entry): boolean {
+  return (
+    earlier.normalizedText === later.normalizedText &&
+    earlier.clipping.kind === later.clipping.kind &&
+    earlier.clipping.parent === later.clipping.parent &&
+    earlier.clipping.location?.start === later.clipping.location?.start &&
+    earlier.clipping.location?.end === later.clipping.location?.end
+  );
+}
+
+export function* consolidateBook(clippings: Clipping[], shouldMergeVersions: boolean): Task<ConsolidatedBook> {
+  const result: ConsolidatedBook = { entries: [], repeatCount: 0, mergedVersionCount: 0 };
+  const entriesByClipping = new Map<Clipping, Entry>();
+  const positionIndex = new PositionIndex();
+
+  function addClipping(clipping: Clipping): void {
+    const entry: Entry = {
+      clipping,
+      index: entriesByClipping.size,
+      normalizedText: normalizeText(clipping.text),
+      replacement: null,
+      notes: [],
+    };
+    entriesByClipping.set(clipping, entry);
+
+    for (const earlier of positionIndex.findEntries(clipping)) {
+      if (isRepeat(earlier, entry)) entry.replacement = earlier;
+      else if (shouldMergeVersions && isLaterVersion(earlier, entry)) earlier.replacement = entry;
+    }
+    if (!entry.replacement) positionIndex.addEntry(entry);
+  }
+
+  function findHighlight(note: Entry): Entry | undefined {
+    const { parent } = note.clipping;
+    if (!parent) return selectNoteTarget(note, positionIndex.findEntries(note.clipping));
+    const parentEntry = entriesByClipping.get(parent);
+    return parentEntry && resolveEntry(parentEntry);
+  }
+
+  function assignEntry(entry: Entry): void {
+    if (entry.replacement) {
+      const isRepeatOfKeptEntry = entry.replacement.index < entry.index && !entry.replacement.replacement;
+      result[isRepeatOfKeptEntry ? 'repeatCount' : 'mergedVersionCount'] += 1;
+      return;
+    }
+    const highlight = entry.clipping.kind === 'note' ? findHighlight(entry) : undefined;
+    if (highlight) highlight.notes.push(entry);
+    else result.entries.push(entry);
+  }
+
+  yield* scaleProgress(visitItems(clippings, addClipping), 0, 0.9);
+  yield* scaleProgress(visitItems([...entriesByClipping.values()], assignEntry), 0.9, 1);
+  return result;
+}
