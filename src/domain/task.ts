@@ -16,20 +16,32 @@ export class TaskCancelledError extends Error {
   override name = 'TaskCancelledError';
 }
 
+/** Creates a function to await between steps of long work. It yields to the event loop once per time slice. */
+export function createTimeSlicer(): (onPause?: () => void) => Promise<void> | undefined {
+  let sliceStart = Date.now();
+  return (onPause) => {
+    if (Date.now() - sliceStart < TIME_SLICE_MS) return undefined;
+    onPause?.();
+    return new Promise((resolve) => {
+      setTimeout(() => {
+        sliceStart = Date.now();
+        resolve();
+      }, 0);
+    });
+  };
+}
+
 /** Runs `task` in time slices. Rejects with `TaskCancelledError` once `signal` is aborted. */
 export async function runTask<Result>(
   task: Task<Result>,
   { onProgress, signal }: TaskOptions = {},
 ): Promise<Result> {
-  let sliceStart = Date.now();
+  const pauseIfDue = createTimeSlicer();
   for (;;) {
     if (signal?.aborted) throw new TaskCancelledError('The task was cancelled through its signal');
     const step = task.next();
     if (step.done) return step.value;
-    if (Date.now() - sliceStart < TIME_SLICE_MS) continue;
-    onProgress?.(step.value);
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStart = Date.now();
+    await pauseIfDue(() => onProgress?.(step.value));
   }
 }
 

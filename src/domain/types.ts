@@ -3,7 +3,14 @@
 
 export const CARD_KINDS = ['highlight', 'note', 'bookmark'] as const;
 export const CARD_STATUSES = ['new', 'reviewing', 'mastered'] as const;
-export const SOURCE_FORMATS = ['manual', 'kindle', 'kindle_notebook', 'readwise', 'koreader', 'kobo'] as const;
+export const SOURCE_FORMATS = [
+  'manual',
+  'kindle',
+  'kindle_notebook',
+  'readwise',
+  'koreader',
+  'kobo',
+] as const;
 export const SCOPE_TYPES = ['book', 'tag'] as const;
 export const EXPORT_FORMATS = ['md', 'txt'] as const;
 export const REVIEW_POOLS = ['all_unmastered', 'review_list'] as const;
@@ -135,6 +142,8 @@ export interface Library {
   deletedBookHashes: string[];
   settings: Settings;
 }
+
+export type CollectionKey = keyof Library;
 
 /** The impure inputs of a library change, passed in so that the change itself is a pure function. */
 export interface ChangeContext {

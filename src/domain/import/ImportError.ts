@@ -1,9 +1,5 @@
 export type ImportErrorCode =
-  | 'no_clippings'
-  | 'unreadable_file'
-  | 'invalid_encoding'
-  | 'file_too_large'
-  | 'damaged_file';
+  'no_clippings' | 'unreadable_file' | 'invalid_encoding' | 'file_too_large' | 'damaged_file';
 
 /** The whole input is refused. */
 export class ImportError extends Error {

@@ -29,8 +29,15 @@ export function ensureBook(library: Library, identity: BookIdentity, context: Ch
   return { ...library, books: [...library.books, createBookRecord(identity, context)] };
 }
 
-function updateBook(library: Library, bookId: string, fields: Partial<Book>, { now }: ChangeContext): Library {
-  const books = library.books.map((book) => (book.id === bookId ? { ...book, ...fields, updatedAt: now } : book));
+function updateBook(
+  library: Library,
+  bookId: string,
+  fields: Partial<Book>,
+  { now }: ChangeContext,
+): Library {
+  const books = library.books.map((book) =>
+    book.id === bookId ? { ...book, ...fields, updatedAt: now } : book,
+  );
   return { ...library, books };
 }
 

@@ -83,7 +83,12 @@ export function editCard(
   if (!card) throw new Error(`No card has id ${reference.id} and bookId ${reference.bookId}`);
   const { tagNames, ...fields } = input;
   const result = ensureLabels(library, 'tags', tagNames, context);
-  const editedLibrary = updateCards(result.library, [card], () => ({ ...fields, tagIds: result.labelIds }), context);
+  const editedLibrary = updateCards(
+    result.library,
+    [card],
+    () => ({ ...fields, tagIds: result.labelIds }),
+    context,
+  );
   const hasMoved = fields.location !== card.location || fields.page !== card.page;
   return hasMoved ? sortBookCards(editedLibrary, card) : editedLibrary;
 }
@@ -98,14 +103,21 @@ export function changeCardTags(
   const { library: libraryWithTags, labelIds: addedIds } = ensureLabels(library, 'tags', addedNames, context);
   const removedIds = library.tags.filter((tag) => removedNames.includes(tag.name)).map((tag) => tag.id);
   const isUnchanged = (tagId: string): boolean => !addedIds.includes(tagId) && !removedIds.includes(tagId);
-  const getFields = (card: Card): Partial<Card> => ({ tagIds: card.tagIds.filter(isUnchanged).concat(addedIds) });
+  const getFields = (card: Card): Partial<Card> => ({
+    tagIds: card.tagIds.filter(isUnchanged).concat(addedIds),
+  });
   return updateCards(libraryWithTags, references, getFields, context);
 }
 
 function createTombstone({ bookId, dedupeKey, source }: Card): Tombstone {
   const { location, keyText } = parseDedupeKey(dedupeKey);
   // A typed location can be any text, and a tombstone keeps only its numbers.
-  return { bookId, textHash: hashText(keyText), location: formatLocation(parseLocation(location ?? '')), source };
+  return {
+    bookId,
+    textHash: hashText(keyText),
+    location: formatLocation(parseLocation(location ?? '')),
+    source,
+  };
 }
 
 export function deleteCards(library: Library, references: CardReference[]): Library {

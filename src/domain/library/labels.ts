@@ -69,7 +69,12 @@ function removeTopicFromBooks(library: Library, topicId: string, now: string): L
   return { ...library, books };
 }
 
-export function deleteLabel(library: Library, kind: LabelKind, labelId: string, { now }: ChangeContext): Library {
+export function deleteLabel(
+  library: Library,
+  kind: LabelKind,
+  labelId: string,
+  { now }: ChangeContext,
+): Library {
   const removeReferences = kind === 'tags' ? removeTagFromCards : removeTopicFromBooks;
   const labels = library[kind].filter((label) => label.id !== labelId);
   return { ...removeReferences(library, labelId, now), [kind]: labels };

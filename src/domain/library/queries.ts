@@ -19,7 +19,9 @@ export function getAllCards({ cards }: CardCollection): Card[] {
 }
 
 export function findCard(library: CardCollection, { id, bookId }: CardReference): Card | undefined {
-  return getBookCards(library, bookId).find((card) => card.id === id);
+  const hasId = (card: Card): boolean => card.id === id;
+  // A merge can move the card to another book after the reference was made.
+  return getBookCards(library, bookId).find(hasId) ?? getAllCards(library).find(hasId);
 }
 
 /** A null `scope` is the whole library. */

@@ -25,7 +25,9 @@ function findHeader(text: string): Header | null {
   const lines = text.slice(0, HEADER_SEARCH_LENGTH).split(/[\r\n]/);
   for (const line of lines.filter((candidate) => /highlight/i.test(candidate) && /title/i.test(candidate))) {
     for (const delimiter of DELIMITERS) {
-      const columnNames = parseCsvLine(line, delimiter).map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ''));
+      const columnNames = parseCsvLine(line, delimiter).map((cell) =>
+        cell.toLowerCase().replace(/[^a-z]/g, ''),
+      );
       if (columnNames.includes('highlight') && columnNames.includes('booktitle')) {
         return { columnNames, delimiter, line };
       }
@@ -34,7 +36,11 @@ function findHeader(text: string): Header | null {
   return null;
 }
 
-function addRow(collector: ClippingCollector, header: Header, { cells, rawText, hasQuoteError }: CsvRow): void {
+function addRow(
+  collector: ClippingCollector,
+  header: Header,
+  { cells, rawText, hasQuoteError }: CsvRow,
+): void {
   if (rawText === header.line.trim()) return;
   const hasExtraCells = cells.slice(header.columnNames.length).some((cell) => cell.trim() !== '');
   if (hasQuoteError || hasExtraCells) return collector.addUnparsedBlock('not_a_clipping', rawText);

@@ -22,7 +22,8 @@ function findChineseMeridiem(text: string): string | undefined {
 
 function readDay(text: string): Day {
   const midnight = parseDay(text)?.getTime() ?? null;
-  const hasClockChange = midnight !== null && new Date(midnight).setHours(24) !== midnight + millisecondsInDay;
+  const hasClockChange =
+    midnight !== null && new Date(midnight).setHours(24) !== midnight + millisecondsInDay;
   return { text, midnight, hasClockChange, meridiem: findChineseMeridiem(text) };
 }
 

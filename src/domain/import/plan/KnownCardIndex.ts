@@ -9,8 +9,7 @@ import type { Entry } from './entry';
 
 /** A card, or the tombstone of one, as it was when it entered the library. */
 export type KnownCard = { location: string | null; source: CardSource } & (
-  | { cardId: string; tombstone?: never }
-  | { tombstone: Tombstone; cardId?: never }
+  { cardId: string; tombstone?: never } | { tombstone: Tombstone; cardId?: never }
 );
 
 /** Positions that cannot be compared, such as a page and a location, do not rule out a match. */

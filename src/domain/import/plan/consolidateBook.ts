@@ -24,7 +24,10 @@ function isRepeat(earlier: Entry, later: Entry): boolean {
   );
 }
 
-export function* consolidateBook(clippings: Clipping[], shouldMergeVersions: boolean): Task<ConsolidatedBook> {
+export function* consolidateBook(
+  clippings: Clipping[],
+  shouldMergeVersions: boolean,
+): Task<ConsolidatedBook> {
   const result: ConsolidatedBook = { entries: [], repeatCount: 0, mergedVersionCount: 0 };
   const entriesByClipping = new Map<Clipping, Entry>();
   const positionIndex = new PositionIndex();

@@ -2,7 +2,7 @@ import union from 'lodash/union';
 import { getBookKey, hashBookIdentity } from '../../library/bookIdentity';
 import { createBookRecord } from '../../library/books';
 import { visitItems, type Task } from '../../task';
-import type { Book, ChangeContext, Library } from '../../types';
+import type { ChangeContext, Library } from '../../types';
 import type { ParsedBook } from '../types';
 import type { BookPlan, ImportOptions } from './types';
 
@@ -38,7 +38,12 @@ export function* matchBooks(
     }
     const storedBook = booksBySourceHash.get(hash) ?? booksByKey.get(getBookKey(parsedBook));
     const book = storedBook ?? createBookRecord(parsedBook, context);
-    const match = matchesByBookId.get(book.id) ?? { key: hash, book, isNewBook: !storedBook, parsedBooks: [] };
+    const match = matchesByBookId.get(book.id) ?? {
+      key: hash,
+      book,
+      isNewBook: !storedBook,
+      parsedBooks: [],
+    };
     match.book = { ...match.book, sourceHashes: union(match.book.sourceHashes, [hash]) };
     match.parsedBooks.push(parsedBook);
     matchesByBookId.set(book.id, match);

@@ -7,7 +7,10 @@ export interface ImportOptions {
   shouldRestoreDeleted: boolean;
 }
 
-export const DEFAULT_IMPORT_OPTIONS: ImportOptions = { shouldMergeVersions: true, shouldRestoreDeleted: false };
+export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
+  shouldMergeVersions: true,
+  shouldRestoreDeleted: false,
+};
 
 /** Every parsed clipping is in exactly one of these counts. */
 export interface ImportCounts {

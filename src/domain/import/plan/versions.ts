@@ -36,7 +36,8 @@ function isAutosave({ clipping: earlier }: Entry, { clipping: later }: Entry): b
 function isRevisedNote(earlier: Entry, later: Entry): boolean {
   const { location, parent } = later.clipping;
   const earlierLocation = earlier.clipping.location;
-  if (!location || location.start !== earlierLocation?.start || location.end !== earlierLocation.end) return false;
+  if (!location || location.start !== earlierLocation?.start || location.end !== earlierLocation.end)
+    return false;
   if (parent !== earlier.clipping.parent) return false;
   return (
     isAutosave(earlier, later) ||
