@@ -25,17 +25,20 @@ export interface FileService {
   deleteFile: (path: string) => Promise<void>;
   /** Resolves to the paths of the files in `directory`. */
   listFiles: (directory: AppDirectory) => Promise<string[]>;
-  /** Deletes every copy that the picker or an incoming share left in the sandbox. */
-  deleteIncomingCopies: () => Promise<void>;
 }
 
-/** A file that the reader picked, or shared from another app. */
+/** The sandbox copy of a file that the reader picked, or shared from another app. */
 export interface IncomingFile {
+  uri: string;
   name: string;
   byteCount: number;
-  readBytes: () => Promise<Uint8Array>;
-  /** Deletes the sandbox copy of the file, never the original. Does not reject. */
-  deleteCopy: () => Promise<void>;
+}
+
+export interface IncomingFileService {
+  /** Reads at most `maxByteCount` bytes from the start of `file`. */
+  readBytes: (file: IncomingFile, maxByteCount: number) => Promise<Uint8Array>;
+  deleteCopy: (file: IncomingFile) => Promise<void>;
+  deleteAllCopies: () => Promise<void>;
 }
 
 export interface PickerService {
@@ -58,7 +61,8 @@ export interface HapticsService {
   playSuccess: () => void;
 }
 
-export type IncomingShare = { type: 'file'; file: IncomingFile } | { type: 'text'; text: string };
+export type IncomingShare =
+  { type: 'file'; file: IncomingFile } | { type: 'text'; text: string } | { type: 'unreadable' };
 
 export interface IncomingShareService {
   /** Also delivers the share that launched the app, once. Returns the unsubscribe function. */
@@ -85,6 +89,7 @@ export interface SystemUiService {
 export interface Services {
   keyValueStore: KeyValueStore;
   files: FileService;
+  incomingFiles: IncomingFileService;
   picker: PickerService;
   share: ShareService;
   clipboard: ClipboardService;

@@ -1,0 +1,120 @@
+import * as v from 'valibot';
+import { COLLECTION_KEYS, FORMAT_VERSION, hasNewerFormatVersion } from '../domain/schema';
+import type { CollectionKey, Library } from '../domain/types';
+import type { KeyValueStore } from '../services/types';
+import { ChunkStore, type ChunkIds } from './ChunkStore';
+import { assembleCollection, toRecordLists, type StoredCollection } from './collections';
+import { readSegments, writeSegments } from './segments';
+
+const ChunkIdsSchema = v.array(v.number());
+const RootSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
+  revision: v.string(),
+  manifestChunkIds: ChunkIdsSchema,
+});
+const ManifestSchema = v.record(v.string(), v.array(ChunkIdsSchema));
+
+type Root = v.InferOutput<typeof RootSchema>;
+/** The chunk ids of each segment, by collection key. */
+type Manifest = Record<string, ChunkIds[]>;
+type StoredCollections = Map<CollectionKey, StoredCollection>;
+type Save = <Key extends CollectionKey>(key: Key, value: Library[Key]) => Promise<void>;
+
+function buildManifest(collections: StoredCollections): Manifest {
+  const manifest: Manifest = {};
+  for (const key of COLLECTION_KEYS) {
+    const collection = collections.get(key);
+    if (!collection) throw new Error(`The collection ${key} was neither loaded nor saved before the commit`);
+    manifest[key] = [...collection.segmentsByList.values()].flat().map((segment) => segment.chunkIds);
+  }
+  return manifest;
+}
+
+function listChunkIds(root: Root, manifest: Manifest): ChunkIds {
+  return root.manifestChunkIds.concat(Object.values(manifest).flat(2));
+}
+
+/** Loads and saves collections by key. Calls must not overlap. See docs/storage.md for the layout. */
+export class LibraryStorage {
+  private readonly keyValueStore: KeyValueStore;
+  private chunkStore: ChunkStore | undefined;
+  private manifest: Manifest = {};
+  private root: Root | undefined;
+  private collections: StoredCollections = new Map();
+
+  constructor(keyValueStore: KeyValueStore) {
+    this.keyValueStore = keyValueStore;
+  }
+
+  /** Reads the manifest, which `load` needs. Writes nothing. Rejects if the data is unreadable. */
+  async open(): Promise<'empty' | 'found' | 'newer_version'> {
+    const chunkStore = await this.getChunkStore();
+    const rootText = await chunkStore.readRoot();
+    if (rootText === null) return 'empty';
+    const root: unknown = JSON.parse(rootText);
+    if (hasNewerFormatVersion(root)) return 'newer_version';
+
+    this.root = v.parse(RootSchema, root);
+    const [manifestText = ''] = await chunkStore.readTexts([this.root.manifestChunkIds]);
+    this.manifest = v.parse(ManifestSchema, JSON.parse(manifestText));
+    return 'found';
+  }
+
+  async load<Key extends CollectionKey>(key: Key): Promise<Library[Key]> {
+    const chunkIdLists = this.manifest[key];
+    if (!chunkIdLists) throw new Error(`The manifest has no collection ${key}`);
+    const collection = assembleCollection(key, await readSegments(await this.getChunkStore(), chunkIdLists));
+    this.collections.set(key, collection);
+    return collection.value;
+  }
+
+  /** Runs `transaction`, and stores all of its `save(key, value)` calls or none. `revision` identifies the commit. */
+  async commit(revision: string, transaction: (save: Save) => Promise<void>): Promise<void> {
+    const chunkStore = await this.getChunkStore();
+    const collections = new Map(this.collections);
+    try {
+      await transaction(async (key, value) => {
+        const stored = collections.get(key);
+        if (stored?.value === value) return;
+        const segmentsByList = await writeSegments(
+          chunkStore,
+          toRecordLists(key, value),
+          stored?.segmentsByList,
+        );
+        collections.set(key, { value, segmentsByList });
+      });
+      const manifest = buildManifest(collections);
+      const [manifestChunkIds = []] = await chunkStore.writeTexts([JSON.stringify(manifest)]);
+      await this.switchRoot({ formatVersion: FORMAT_VERSION, revision, manifestChunkIds }, manifest);
+      this.collections = collections;
+    } catch (error) {
+      await chunkStore.removePendingChunks();
+      throw error;
+    }
+  }
+
+  /** Removes the chunks that an interrupted commit left. Call it only after every collection has loaded. */
+  async removeUnreferencedChunks(): Promise<void> {
+    const chunkStore = await this.getChunkStore();
+    if (!this.root || !chunkStore.hasUnreferencedChunks(listChunkIds(this.root, this.manifest))) return;
+    // Writing the root again proves that it is on disk, and not only in the read cache of iOS.
+    await this.switchRoot(this.root, this.manifest);
+  }
+
+  /** The revision of the last commit, or an empty string if nothing is stored. */
+  getRevision(): string {
+    return this.root?.revision ?? '';
+  }
+
+  private async switchRoot(root: Root, manifest: Manifest): Promise<void> {
+    const chunkStore = await this.getChunkStore();
+    await chunkStore.writeRoot(JSON.stringify(root), listChunkIds(root, manifest));
+    this.root = root;
+    this.manifest = manifest;
+  }
+
+  private async getChunkStore(): Promise<ChunkStore> {
+    this.chunkStore ??= await ChunkStore.open(this.keyValueStore);
+    return this.chunkStore;
+  }
+}
