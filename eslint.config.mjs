@@ -42,7 +42,12 @@ function restrictImports(files, ...patterns) {
 
 function getUpwardImports(directory) {
   const layerIndex = LAYERS.findIndex((layer) => layer.includes(directory));
-  const upperDirectories = ['App$', ...LAYERS.slice(0, layerIndex).flat().map((name) => `${name}/`)];
+  const upperDirectories = [
+    'App$',
+    ...LAYERS.slice(0, layerIndex)
+      .flat()
+      .map((name) => `${name}/`),
+  ];
   return {
     regex: `^(\\.\\./)+(${upperDirectories.join('|')})`,
     message: `src/${directory}/ must not import from a layer above it. See docs/architecture.md.`,

@@ -19,7 +19,11 @@ export function buildBook(overrides: Partial<Book> = {}): Book {
 }
 
 export function buildCard(overrides: Partial<Card> = {}): Card {
-  const { bookId = 'book-1', excerpt = 'Trees remember the winters they survived.', location = null } = overrides;
+  const {
+    bookId = 'book-1',
+    excerpt = 'Trees remember the winters they survived.',
+    location = null,
+  } = overrides;
   return {
     id: 'card-1',
     bookId,
