@@ -31,3 +31,7 @@ const selectTopicUsage = createSelector([selectTopics, selectBooks], countTopicU
 export function selectLabelUsage(state: RootState, kind: LabelKind): LabelUsage[] {
   return kind === 'tags' ? selectTagUsage(state) : selectTopicUsage(state);
 }
+
+export function selectLabel(state: RootState, kind: LabelKind, labelId: string): LabelUsage | undefined {
+  return selectLabelUsage(state, kind).find((label) => label.id === labelId);
+}

@@ -1,9 +1,10 @@
 import flatten from 'lodash/flatten';
+import sumBy from 'lodash/sumBy';
 import { memoizeByIdentity } from '../memoize';
 import type { Card, CardStatus, Library, Scope } from '../types';
 
 type CardCollection = Pick<Library, 'cards'>;
-export type StatusCounts = Record<CardStatus, number>;
+export type StatusCounts = Record<CardStatus | 'inReviewList', number>;
 
 /** Addresses a card. Cards are grouped by book, so a lookup needs both ids. */
 export type CardReference = Pick<Card, 'id' | 'bookId'>;
@@ -42,7 +43,21 @@ export function countCards({ cards }: CardCollection): number {
 }
 
 export const countStatuses = memoizeByIdentity((cards: Card[]): StatusCounts => {
-  const counts = { new: 0, reviewing: 0, mastered: 0 };
-  for (const card of cards) counts[card.status] += 1;
+  const counts = { new: 0, reviewing: 0, mastered: 0, inReviewList: 0 };
+  for (const card of cards) {
+    counts[card.status] += 1;
+    if (card.inReviewList) counts.inReviewList += 1;
+  }
   return counts;
 });
+
+export function countScopeStatuses(library: CardCollection, scope: Scope | null): StatusCounts {
+  if (scope) return countStatuses(getScopeCards(library, scope));
+  const bookCounts = Object.values(library.cards).map(countStatuses);
+  return {
+    new: sumBy(bookCounts, 'new'),
+    reviewing: sumBy(bookCounts, 'reviewing'),
+    mastered: sumBy(bookCounts, 'mastered'),
+    inReviewList: sumBy(bookCounts, 'inReviewList'),
+  };
+}

@@ -18,3 +18,7 @@ export function passesBookFilters(book: Book, filters: SearchFilters): boolean {
 export function passesCardFilters(card: Card, { tag, status }: SearchFilters): boolean {
   return (!tag || card.tagIds.includes(tag)) && (!status || card.status === status);
 }
+
+export function hasFilters(filters: SearchFilters): boolean {
+  return Object.values(filters).some(Boolean);
+}
