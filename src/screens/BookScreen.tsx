@@ -62,7 +62,7 @@ export function BookScreen({ route, navigation }: StackScreenProps<'Book'>): Rea
       selection={selection}
       header={
         <StackHeader>
-          <RecallButton scope={scope} />
+          {cards.length > 0 && <RecallButton scope={scope} />}
           <IconButton
             icon={ShareIcon}
             label={t('book.export')}

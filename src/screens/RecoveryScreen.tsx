@@ -5,7 +5,9 @@ import { EmptyState } from '../components/display/EmptyState';
 import { TriangleAlertIcon } from '../components/icons';
 import { Screen } from '../components/layout/Screen';
 import { ScrollBody } from '../components/layout/ScrollBody';
+import { DeleteAllDialog } from '../components/overlays/DeleteAllDialog';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import { useOpenOverlay } from '../hooks/useOverlay';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { loadLibrary } from '../store/launch';
 import { selectLoadStatus } from '../store/selectors';
@@ -15,6 +17,7 @@ import { RecoveryOptions } from './restore/RecoveryOptions';
 export function RecoveryScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const openOverlay = useOpenOverlay();
   const loadStatus = useAppSelector(selectLoadStatus);
   const [retry, isRetrying] = useExclusiveAction(() => dispatch(loadLibrary()));
   if (loadStatus === 'loading' || loadStatus === 'ready') return null;
@@ -27,13 +30,15 @@ export function RecoveryScreen(): ReactNode {
           title={t(`recovery.${loadStatus}.title`)}
           message={t(`recovery.${loadStatus}.message`)}
         >
-          <Button
-            variant={loadStatus === 'missing' ? 'secondary' : 'primary'}
-            label={t('common.retry')}
-            isBusy={isRetrying}
-            onPress={retry}
-          />
           {loadStatus !== 'newer_version' && <RecoveryOptions />}
+          <Button variant="secondary" label={t('common.retry')} isBusy={isRetrying} onPress={retry} />
+          {loadStatus !== 'newer_version' && (
+            <Button
+              variant="muted"
+              label={t('recovery.startEmpty')}
+              onPress={() => openOverlay(<DeleteAllDialog />)}
+            />
+          )}
         </EmptyState>
       </ScrollBody>
     </Screen>

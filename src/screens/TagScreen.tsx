@@ -43,7 +43,7 @@ export function TagScreen({ route, navigation }: StackScreenProps<'Tag'>): React
       selection={selection}
       header={
         <StackHeader>
-          <RecallButton scope={scope} />
+          {cards.length > 0 && <RecallButton scope={scope} />}
           <IconButton
             icon={ShareIcon}
             label={t('labels.exportTag')}

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { COLLECTION_KEYS, FORMAT_VERSION, hasNewerFormatVersion } from '../domain/schema';
 import type { CollectionKey, Library } from '../domain/types';
+import { logError } from '../services/logError';
 import type { KeyValueStore } from '../services/types';
 import { ChunkStore, type ChunkIds } from './ChunkStore';
 import { assembleCollection, toRecordLists, type StoredCollection } from './collections';
@@ -14,11 +15,16 @@ const RootSchema = v.object({
 });
 const ManifestSchema = v.record(v.string(), v.array(ChunkIdsSchema));
 
-type Root = v.InferOutput<typeof RootSchema>;
 /** The chunk ids of each segment, by collection key. */
 type Manifest = Record<string, ChunkIds[]>;
 type StoredCollections = Map<CollectionKey, StoredCollection>;
 type Save = <Key extends CollectionKey>(key: Key, value: Library[Key]) => Promise<void>;
+
+/** What one commit stored. */
+interface Generation {
+  root: v.InferOutput<typeof RootSchema>;
+  manifest: Manifest;
+}
 
 function buildManifest(collections: StoredCollections): Manifest {
   const manifest: Manifest = {};
@@ -30,7 +36,7 @@ function buildManifest(collections: StoredCollections): Manifest {
   return manifest;
 }
 
-function listChunkIds(root: Root, manifest: Manifest): ChunkIds {
+function listChunkIds({ root, manifest }: Generation): ChunkIds {
   return root.manifestChunkIds.concat(Object.values(manifest).flat(2));
 }
 
@@ -38,8 +44,7 @@ function listChunkIds(root: Root, manifest: Manifest): ChunkIds {
 export class LibraryStorage {
   private readonly keyValueStore: KeyValueStore;
   private chunkStore: ChunkStore | undefined;
-  private manifest: Manifest = {};
-  private root: Root | undefined;
+  private generation: Generation | undefined;
   private collections: StoredCollections = new Map();
 
   constructor(keyValueStore: KeyValueStore) {
@@ -51,17 +56,17 @@ export class LibraryStorage {
     const chunkStore = await this.getChunkStore();
     const rootText = await chunkStore.readRoot();
     if (rootText === null) return 'empty';
-    const root: unknown = JSON.parse(rootText);
-    if (hasNewerFormatVersion(root)) return 'newer_version';
+    const rootJson: unknown = JSON.parse(rootText);
+    if (hasNewerFormatVersion(rootJson)) return 'newer_version';
 
-    this.root = v.parse(RootSchema, root);
-    const [manifestText = ''] = await chunkStore.readTexts([this.root.manifestChunkIds]);
-    this.manifest = v.parse(ManifestSchema, JSON.parse(manifestText));
+    const root = v.parse(RootSchema, rootJson);
+    const [manifestText = ''] = await chunkStore.readTexts([root.manifestChunkIds]);
+    this.generation = { root, manifest: v.parse(ManifestSchema, JSON.parse(manifestText)) };
     return 'found';
   }
 
   async load<Key extends CollectionKey>(key: Key): Promise<Library[Key]> {
-    const chunkIdLists = this.manifest[key];
+    const chunkIdLists = this.generation?.manifest[key];
     if (!chunkIdLists) throw new Error(`The manifest has no collection ${key}`);
     const collection = assembleCollection(key, await readSegments(await this.getChunkStore(), chunkIdLists));
     this.collections.set(key, collection);
@@ -85,32 +90,37 @@ export class LibraryStorage {
       });
       const manifest = buildManifest(collections);
       const [manifestChunkIds = []] = await chunkStore.writeTexts([JSON.stringify(manifest)]);
-      await this.switchRoot({ formatVersion: FORMAT_VERSION, revision, manifestChunkIds }, manifest);
+      await this.switchGeneration({
+        root: { formatVersion: FORMAT_VERSION, revision, manifestChunkIds },
+        manifest,
+      });
       this.collections = collections;
     } catch (error) {
       await chunkStore.removePendingChunks();
+      // This also writes the previous root back, in case the rejected write took effect.
+      await this.removeUnreferencedChunks().catch((rollbackError) => logError('rollback', rollbackError));
       throw error;
     }
   }
 
-  /** Removes the chunks that an interrupted commit left. Call it only after every collection has loaded. */
+  /** Removes the chunks that an interrupted commit left. */
   async removeUnreferencedChunks(): Promise<void> {
     const chunkStore = await this.getChunkStore();
-    if (!this.root || !chunkStore.hasUnreferencedChunks(listChunkIds(this.root, this.manifest))) return;
+    const { generation } = this;
+    if (!generation || !chunkStore.hasUnreferencedChunks(listChunkIds(generation))) return;
     // Writing the root again proves that it is on disk, and not only in the read cache of iOS.
-    await this.switchRoot(this.root, this.manifest);
+    await this.switchGeneration(generation);
   }
 
   /** The revision of the last commit, or an empty string if nothing is stored. */
   getRevision(): string {
-    return this.root?.revision ?? '';
+    return this.generation?.root.revision ?? '';
   }
 
-  private async switchRoot(root: Root, manifest: Manifest): Promise<void> {
+  private async switchGeneration(generation: Generation): Promise<void> {
     const chunkStore = await this.getChunkStore();
-    await chunkStore.writeRoot(JSON.stringify(root), listChunkIds(root, manifest));
-    this.root = root;
-    this.manifest = manifest;
+    await chunkStore.writeRoot(JSON.stringify(generation.root), listChunkIds(generation));
+    this.generation = generation;
   }
 
   private async getChunkStore(): Promise<ChunkStore> {

@@ -63,16 +63,16 @@ export const DARK_COLORS: Colors = {
 
 /** Covers look the same in both themes. */
 export const COVER_COLORS = [
-  '#2f6b55',
-  '#27508f',
-  '#9a3f32',
-  '#5b4690',
-  '#8a5a14',
-  '#1f6a78',
-  '#8c3558',
   '#56662b',
-  '#44546e',
+  '#27508f',
+  '#8c3558',
+  '#9a3f32',
   '#6e4a36',
+  '#1f6a78',
+  '#5b4690',
+  '#2f6b55',
+  '#44546e',
+  '#8a5a14',
 ];
 export const COVER_TEXT_COLOR = '#ffffff';
 export const COVER_SPINE_COLOR = 'rgba(0, 0, 0, 0.2)';

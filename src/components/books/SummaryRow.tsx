@@ -36,10 +36,10 @@ export function SummaryRow({
       <Panel style={styles.panel}>
         {leading}
         <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {title}
           </Text>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={1} style={styles.name}>
             {subtitle}
           </Text>
           <View style={styles.footer}>
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   row: { marginBottom: SPACING.stack },
   panel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.panel, paddingVertical: SPACING.md },
   texts: { flex: 1 },
+  name: { textAlign: 'left' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

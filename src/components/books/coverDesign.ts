@@ -17,5 +17,5 @@ export function getCoverLetter(title: string): string {
 }
 
 export function getCoverColor(text: string): string | undefined {
-  return COVER_COLORS[parseInt(hashText(text), 36) % COVER_COLORS.length];
+  return COVER_COLORS[parseInt(hashText(text.toLowerCase()), 36) % COVER_COLORS.length];
 }

@@ -34,11 +34,9 @@ export function CardBadges({ card }: { card: Card }): ReactNode {
 
 const styles = StyleSheet.create({
   badges: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
 });

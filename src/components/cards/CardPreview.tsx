@@ -60,6 +60,12 @@ export function CardPreview(props: CardPreviewProps): ReactNode {
 
 const styles = StyleSheet.create({
   preview: { flex: 1, gap: SPACING.sm },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   details: { flexShrink: 1 },
 });

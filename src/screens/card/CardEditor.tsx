@@ -47,6 +47,7 @@ export function CardEditor({
             <TextInput
               multiline
               scrollEnabled={false}
+              autoFocus={values.excerpt === ''}
               variant="editorExcerpt"
               label={t('card.excerpt')}
               placeholder={t('card.excerptPlaceholder')}

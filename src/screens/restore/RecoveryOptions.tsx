@@ -4,10 +4,8 @@ import { Button } from '../../components/controls/Button';
 import { Caption } from '../../components/display/Caption';
 import { ArchiveIcon, ArchiveRestoreIcon } from '../../components/icons';
 import { ActionPanel } from '../../components/layout/ActionPanel';
-import { DeleteAllDialog } from '../../components/overlays/DeleteAllDialog';
 import type { Backup } from '../../domain/backup/format';
 import { countCards } from '../../domain/library/queries';
-import { useOpenOverlay } from '../../hooks/useOverlay';
 import { useRestoreFromFile } from '../../hooks/useRestoreFromFile';
 import { formatDate, formatLibrarySize } from '../../i18n/formatting';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,7 +15,6 @@ import { useConfirmedRestore } from './useConfirmedRestore';
 export function RecoveryOptions(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const openOverlay = useOpenOverlay();
   const restoreFromFile = useRestoreFromFile();
   const [confirmRestore, isRestoring] = useConfirmedRestore();
   const [snapshot, setSnapshot] = useState<Backup | null | 'reading'>('reading');
@@ -40,11 +37,6 @@ export function RecoveryOptions(): ReactNode {
         </ActionPanel>
       )}
       <Button variant="secondary" label={t('recovery.fromFile')} onPress={restoreFromFile} />
-      <Button
-        variant="muted"
-        label={t('recovery.startEmpty')}
-        onPress={() => openOverlay(<DeleteAllDialog />)}
-      />
     </>
   );
 }

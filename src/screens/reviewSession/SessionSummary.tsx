@@ -1,11 +1,13 @@
 import countBy from 'lodash/countBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/display/EmptyState';
 import { StatisticPanel } from '../../components/display/StatisticPanel';
 import { CircleCheckIcon } from '../../components/icons';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import type { AnsweredCard } from '../../domain/review/session';
+import { SPACING } from '../../theme/tokens';
 
 interface SessionSummaryProps {
   answeredCards: AnsweredCard[];
@@ -30,8 +32,10 @@ export function SessionSummary({ answeredCards, children }: SessionSummaryProps)
             { value: skip, label: t('review.summary.skip'), color: 'onSurfaceVariant' },
           ]}
         />
-        {children}
+        <View style={styles.buttons}>{children}</View>
       </EmptyState>
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: SPACING.sm, marginTop: SPACING.gutter } });

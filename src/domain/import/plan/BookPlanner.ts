@@ -42,15 +42,20 @@ export class BookPlanner {
 
   planEntry(entry: Entry): void {
     const matches = this.knownCards.findMatches(entry, this.context.format);
-    let card = this.findCard(matches);
+    const card = this.findCard(matches);
     if (card) {
       this.counts.duplicateCount += 1;
+      this.planTagsAndNotes(entry, card, matches);
     } else if (matches.length === 0 || this.context.shouldRestoreDeleted) {
-      card = this.addCard(entry, matches);
+      this.planTagsAndNotes(entry, this.addCard(entry, matches), []);
     } else {
       this.counts.leftOutCount += 1 + entry.notes.length;
-      return;
     }
+  }
+
+  /** Gives `originalCard` each tag and note of `entry` that neither it nor any of `matches` has had before. */
+  private planTagsAndNotes(entry: Entry, originalCard: Card, matches: KnownCard[]): void {
+    let card = originalCard;
     for (const name of entry.clipping.tags ?? []) card = this.planTag(name, card, matches);
     for (const note of entry.notes) card = this.planNote(note, card, matches);
   }
