@@ -1,3 +1,6 @@
+// Kindle dates are local times, and the expected values are written in UTC.
+process.env.TZ = 'UTC';
+
 /** Packages that publish only ES modules or untranspiled source for React Native. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -20,14 +23,17 @@ const sharedOptions = {
   setupFilesAfterEnv: ['<rootDir>/test/setup/guards.ts'],
 };
 
-const SCREEN_TEST_PATTERN = '<rootDir>/test/**/*.test.tsx';
-
 function createPlatformProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [SCREEN_TEST_PATTERN],
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test'] : [],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-09T12:00:00Z') },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeMocks.ts'],
   };

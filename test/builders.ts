@@ -1,6 +1,9 @@
 import groupBy from 'lodash/groupBy';
+import type { ExportOptions } from '../src/domain/export/renderExport';
+import type { CardInput } from '../src/domain/library/cards';
 import { formatDedupeKey, getKeyText } from '../src/domain/library/dedupeKey';
 import { EMPTY_LIBRARY } from '../src/domain/library/emptyLibrary';
+import { normalizeText } from '../src/domain/text';
 import type { Book, Card, ChangeContext, Label, Library } from '../src/domain/types';
 
 const CREATED_AT = '2025-03-03T10:00:00.000Z';
@@ -39,7 +42,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     reviewCount: 0,
     lastReviewedAt: null,
     tagIds: [],
-    dedupeKey: formatDedupeKey({ bookId, location, keyText: getKeyText(excerpt) }),
+    dedupeKey: formatDedupeKey({ bookId, location, keyText: getKeyText(normalizeText(excerpt)) }),
     source: { format: 'manual', page: null, notes: [], tagHashes: [] },
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
@@ -71,4 +74,22 @@ let nextIdNumber = 1;
 
 export function buildContext(overrides: Partial<ChangeContext> = {}): ChangeContext {
   return { now: '2027-01-09T12:00:00.000Z', createId: () => `id-${nextIdNumber++}`, ...overrides };
+}
+
+/** The fields of a card that is in the review list. */
+export const LISTED = { status: 'reviewing', inReviewList: true } as const;
+
+export function buildCardInput(overrides: Partial<CardInput> = {}): CardInput {
+  const { excerpt, location, page, comment, citationNote, status, inReviewList } = buildCard();
+  return { excerpt, location, page, comment, citationNote, status, inReviewList, tagNames: [], ...overrides };
+}
+
+export function buildExportOptions(overrides: Partial<ExportOptions> = {}): ExportOptions {
+  return {
+    format: 'md',
+    includesComments: true,
+    includesCitationNotes: true,
+    includesMastered: true,
+    ...overrides,
+  };
 }

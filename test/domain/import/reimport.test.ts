@@ -1,0 +1,98 @@
+import { deleteBook, mergeBooks, renameBook } from '../../../src/domain/library/books';
+import { deleteCards, editCard } from '../../../src/domain/library/cards';
+import { buildBook, buildCard, buildCardInput, buildContext, buildLibrary } from '../../builders';
+import { buildBlock, importText } from '../../clippings';
+
+const NOTE = buildBlock({ label: 'Note on Location 12', text: 'My note' });
+const FILE = buildBlock() + NOTE;
+const { library, cards } = importText(FILE);
+const [card] = cards;
+const context = buildContext();
+
+it('matches a renamed book', () => {
+  const renamed = renameBook(library, card.bookId, { title: 'Orchard', author: 'Linde' }, context);
+
+  expect(importText(FILE, renamed).library.books).toMatchObject([{ title: 'Orchard' }]);
+});
+
+it('adds new highlights of a merged book to the book that it was merged into', () => {
+  const merged = mergeBooks(
+    { ...library, books: [...library.books, buildBook({ title: 'Collected' })] },
+    card.bookId,
+    'book-1',
+    context,
+  );
+
+  const result = importText(FILE + buildBlock({ label: 'Highlight on Location 90', text: 'New' }), merged);
+
+  expect(result.cards.map(({ bookId }) => bookId)).toEqual(['book-1', 'book-1']);
+});
+
+it('treats an edited card as a duplicate', () => {
+  const edited = editCard(library, card, buildCardInput({ excerpt: 'Rewritten', location: '999' }), context);
+
+  expect(importText(FILE, edited).cards).toMatchObject([{ excerpt: 'Rewritten' }]);
+});
+
+it('does not append a note that the reader removed', () => {
+  const edited = editCard(library, card, buildCardInput({ comment: '' }), context);
+
+  expect(importText(FILE, edited).cards).toMatchObject([{ comment: '' }]);
+});
+
+it('does not append a note again to a highlight that was added later', () => {
+  const firstFile = buildBlock({ label: 'Highlight on Location 10-14' }) + NOTE;
+  const grownFile = firstFile + buildBlock({ label: 'Highlight on Location 12', text: 'winters' });
+
+  expect(importText(grownFile, importText(firstFile).library).cards).toMatchObject([
+    { comment: 'My note' },
+    { comment: '' },
+  ]);
+});
+
+it('does not attach a note that is already a card', () => {
+  expect(importText(FILE, importText(NOTE).library).summary).toMatchObject({
+    addedCount: 1,
+    duplicateCount: 1,
+    attachedNoteCount: 0,
+  });
+});
+
+it('makes a card of a note that would overflow the comment', () => {
+  const longNote = buildBlock({ label: 'Note on Location 11', text: 'a'.repeat(4_995) });
+
+  expect(importText(FILE + longNote).cards).toMatchObject([{ comment: 'My note' }, { kind: 'note' }]);
+});
+
+it('treats a typed card with the same text as a duplicate', () => {
+  expect(importText(FILE, buildLibrary({ cards: [buildCard()] })).cards).toMatchObject([
+    { id: 'card-1', comment: 'My note' },
+  ]);
+});
+
+describe.each([
+  ['card', deleteCards(library, cards)],
+  ['book', deleteBook(library, card.bookId)],
+])('a deleted %s', (_name, libraryAfterDeletion) => {
+  it('stays deleted', () => {
+    expect(importText(FILE, libraryAfterDeletion)).toMatchObject({ cards: [], summary: { leftOutCount: 2 } });
+  });
+
+  it('comes back with its note on request', () => {
+    expect(importText(FILE, libraryAfterDeletion, { shouldRestoreDeleted: true }).cards).toMatchObject([
+      { comment: 'My note' },
+    ]);
+  });
+
+  it('is an ordinary duplicate once it has come back', () => {
+    const restored = importText(FILE, libraryAfterDeletion, { shouldRestoreDeleted: true });
+
+    expect(importText(FILE, restored.library).summary).toMatchObject({ duplicateCount: 2, leftOutCount: 0 });
+  });
+
+  it('leaves no readable text', () => {
+    expect(JSON.stringify({ ...libraryAfterDeletion, books: [] })).not.toMatch(
+      /trees|my note|orchard|linde/i,
+    );
+  });
+});
