@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { deleteCards } from '../../src/domain/library/cards';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits';
+import { readImportFile } from '../../src/store/imports';
 import {
   advanceTime,
   expectLabel,
@@ -18,6 +19,7 @@ import {
 import { buildLibrary } from '../builders';
 import { buildBlock, importText, THREE_BLOCKS } from '../clippings';
 import { buildBackupText, readStoredLibrary } from '../launchStore';
+import { allowConsoleOutput } from '../setup/guards';
 
 describe('choosing a source', () => {
   it('previews pasted text that has no separator', async () => {

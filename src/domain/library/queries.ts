@@ -1,4 +1,3 @@
-import flatten from 'lodash/flatten';
 import sumBy from 'lodash/sumBy';
 import { memoizeByIdentity } from '../memoize';
 import type { Card, CardStatus, Library, Scope } from '../types';
@@ -16,7 +15,7 @@ export function getBookCards({ cards }: CardCollection, bookId: string): Card[] 
 }
 
 export function getAllCards({ cards }: CardCollection): Card[] {
-  return flatten(Object.values(cards));
+  return Object.values(cards).flat();
 }
 
 export function findCard(library: CardCollection, { id, bookId }: CardReference): Card | undefined {

@@ -3,7 +3,7 @@ import { runTaskSync, visitItems, type Task } from '../task';
 import type { Book, Card, Library } from '../types';
 import { passesBookFilters, passesCardFilters, type SearchFilters } from './filters';
 import { foldText } from './foldText';
-import { containsTerm, type SearchTerm } from './query';
+import { containsTerm, filterByTerm, type SearchTerm } from './query';
 
 type SearchableLibrary = Pick<Library, 'books' | 'cards'>;
 
@@ -72,7 +72,7 @@ export class SearchIndex {
       let candidates = indexedCards;
       for (const term of terms) {
         if (containsTerm(bookText, term)) bookTerms.push(term);
-        else candidates = candidates.filter((entry) => containsTerm(entry.text, term));
+        else candidates = filterByTerm(candidates, term);
       }
       for (const { card, text } of candidates) {
         if (!passesCardFilters(card, filters)) continue;

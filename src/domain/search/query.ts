@@ -23,8 +23,17 @@ export function parseQuery(query: string): SearchTerm[] {
     });
 }
 
-export function containsTerm(foldedText: string, { words, pattern }: SearchTerm): boolean {
-  // On Hermes `includes` is about ten times as fast as a pattern, so it goes first.
-  if (!foldedText.includes(words[0] ?? '')) return false;
-  return words.length === 1 || (words.every((word) => foldedText.includes(word)) && pattern.test(foldedText));
+/** Keeps the entries whose folded `text` contains the term. */
+export function filterByTerm<Entry extends { text: string }>(
+  entries: Entry[],
+  { words, pattern }: SearchTerm,
+): Entry[] {
+  // On Hermes `includes` is about ten times as fast as a pattern, which only a phrase needs.
+  let matches = entries;
+  for (const word of words) matches = matches.filter((entry) => entry.text.includes(word));
+  return words.length === 1 ? matches : matches.filter((entry) => pattern.test(entry.text));
+}
+
+export function containsTerm(foldedText: string, term: SearchTerm): boolean {
+  return filterByTerm([{ text: foldedText }], term).length > 0;
 }

@@ -1,49 +1,58 @@
 // Reads a local time from text such as `Added on Monday, 3 March 2025 10:14:02`.
-import { millisecondsInDay } from 'date-fns/constants';
+import { memoizeByText } from '../../memoize';
 import { getHourOfDay } from '../hourOfDay';
 import { parseDay } from './day';
 
-/** `21:05:09`, `9:05 PM`, `9:05:09 p. m.`, `21h05min09s` or `22H46'`. What follows is not a real time zone. */
-const TIME_PATTERN = /(\d\d?)[:hH](\d\d)(?:(?::|min)(\d\d))?(?:\s([aApP])\.?\s?[mM])?/;
+// The time is `21:05:09`, `9:05 PM`, `9:05:09 p. m.`, `21h05min09s` or `22H46'`. A zone after it is not real.
+const HOUR_PATTERN = /\d\d?[:hH](?=\d)/;
+const AFTER_HOUR_PATTERN = /^(\d\d)(?:(?::|min)(\d\d))?(?:\s([aApP])\.?\s?[mM])?/;
 
-interface Day {
-  /** Everything before the time. */
-  text: string;
-  midnight: number | null;
-  hasClockChange: boolean;
-  /** `a` or `p`, for Chinese, which writes it before the time. */
+interface TimeInHour {
+  milliseconds: number;
   meridiem: string | undefined;
 }
 
+function parseTimeInHour(text: string): TimeInHour | null {
+  const match = AFTER_HOUR_PATTERN.exec(text);
+  if (!match) return null;
+  const minute = Number(match[1]);
+  const second = Number(match[2] ?? 0);
+  return minute < 60 && second < 60
+    ? { milliseconds: (minute * 60 + second) * 1000, meridiem: match[3] }
+    : null;
+}
+
+/** Chinese writes the meridiem before the hour. */
 function findChineseMeridiem(text: string): string | undefined {
   if (text.includes('上午')) return 'a';
   return text.includes('下午') ? 'p' : undefined;
 }
 
-function readDay(text: string): Day {
-  const midnight = parseDay(text)?.getTime() ?? null;
-  const hasClockChange =
-    midnight !== null && new Date(midnight).setHours(24) !== midnight + millisecondsInDay;
-  return { text, midnight, hasClockChange, meridiem: findChineseMeridiem(text) };
+function parseHourStart(dayText: string, clockHour: number, meridiem: string | undefined): number | null {
+  const date = parseDay(dayText);
+  const hour = getHourOfDay(clockHour, meridiem ?? findChineseMeridiem(dayText));
+  return date && hour < 24 ? new Date(date.year, date.monthIndex, date.day, hour).getTime() : null;
 }
 
 /** Creates a parser for the dates of one file. It returns milliseconds since the epoch, or null. */
 export function createDateParser(): (text: string) => number | null {
-  // A file is in time order, so most blocks repeat the previous block's day.
-  let day = readDay('');
+  const getTimeInHour = memoizeByText(parseTimeInHour);
+  // A file is in time order, so most blocks repeat the previous block's text up to the minutes.
+  let lastHour: { text: string; meridiem: string | undefined; start: number } | undefined;
 
   return (text) => {
-    const isSameDay = day.midnight !== null && text.startsWith(day.text);
-    const searchStart = isSameDay ? day.text.length : 0;
-    const match = TIME_PATTERN.exec(text.slice(searchStart));
-    if (!match) return null;
-    if (!isSameDay || match.index > 0) day = readDay(text.slice(0, searchStart + match.index));
+    if (lastHour && text.startsWith(lastHour.text)) {
+      const time = getTimeInHour(text.slice(lastHour.text.length));
+      if (time && time.meridiem === lastHour.meridiem) return lastHour.start + time.milliseconds;
+    }
 
-    const hour = getHourOfDay(Number(match[1]), match[4] ?? day.meridiem);
-    const minute = Number(match[2]);
-    const second = Number(match[3] ?? 0);
-    if (day.midnight === null || hour > 23 || minute > 59 || second > 59) return null;
-    if (day.hasClockChange) return new Date(day.midnight).setHours(hour, minute, second);
-    return day.midnight + ((hour * 60 + minute) * 60 + second) * 1000;
+    const match = HOUR_PATTERN.exec(text);
+    if (!match) return null;
+    const hourEnd = match.index + match[0].length;
+    const time = getTimeInHour(text.slice(hourEnd));
+    const start = time && parseHourStart(text.slice(0, match.index), parseInt(match[0], 10), time.meridiem);
+    if (!time || start === null) return null;
+    lastHour = { text: text.slice(0, hourEnd), meridiem: time.meridiem, start };
+    return start + time.milliseconds;
   };
 }

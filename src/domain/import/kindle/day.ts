@@ -26,25 +26,31 @@ const getMonthIndex = memoizeByText((monthName) => {
   return NaN;
 });
 
-function createMidnight(yearText: string, monthIndex: number, dayText: string): Date | null {
-  const year = Number(yearText.length === 2 ? `20${yearText}` : yearText);
-  const day = Number(dayText);
-  const isExistingDay = new Date(Date.UTC(year, monthIndex, day)).getUTCMonth() === monthIndex;
-  return isExistingDay ? new Date(year, monthIndex, day) : null;
+interface CalendarDay {
+  year: number;
+  monthIndex: number;
+  day: number;
 }
 
-/** Returns the local midnight that starts the day, or null if `text` names no valid day. */
-export function parseDay(text: string): Date | null {
+function createDay(yearText: string, monthIndex: number, dayText: string): CalendarDay | null {
+  const year = Number(yearText.length === 2 ? `20${yearText}` : yearText);
+  const day = Number(dayText);
+  const isExistingDay = day >= 1 && Date.UTC(year, monthIndex, day) < Date.UTC(year, monthIndex + 1);
+  return isExistingDay ? { year, monthIndex, day } : null;
+}
+
+/** Returns null if `text` names no valid day. */
+export function parseDay(text: string): CalendarDay | null {
   const monthFirstMatch = MONTH_DAY_YEAR.exec(text);
   if (monthFirstMatch) {
     const [, monthName = '', day = '', year = ''] = monthFirstMatch;
-    return createMidnight(year, getMonthIndex(monthName), day);
+    return createDay(year, getMonthIndex(monthName), day);
   }
   const dayFirstMatch = DAY_MONTH_YEAR.exec(text);
   if (dayFirstMatch) {
     const [, day = '', monthName = '', year = ''] = dayFirstMatch;
-    return createMidnight(year, getMonthIndex(monthName), day);
+    return createDay(year, getMonthIndex(monthName), day);
   }
   const [, year, month, day = ''] = YEAR_MONTH_DAY.exec(text) ?? [];
-  return year ? createMidnight(year, Number(month) - 1, day) : null;
+  return year ? createDay(year, Number(month) - 1, day) : null;
 }

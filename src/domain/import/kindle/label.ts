@@ -1,7 +1,7 @@
 // Reads the kind and position from a label such as `- Your Highlight on page 12 | Location 140-142`.
 import { parseLocation } from '../../location';
 import { memoizeByText } from '../../memoize';
-import type { CardKind } from '../../types';
+import { CARD_KINDS, type CardKind } from '../../types';
 import { parsePage } from '../page';
 import type { Clipping } from '../types';
 
@@ -10,11 +10,17 @@ export type KindleLabel = Pick<Clipping, 'kind' | 'location' | 'page'>;
 /** Several times the longest real label. It bounds the time that the patterns below can take. */
 export const MAX_LABEL_LENGTH = 500;
 
-const HIGHLIGHT_WORDS =
-  /highlight|underline|clip this article|markierung|subrayado|subrayar|resaltado|surlignement|surligner|evidenziazione|destaque|markering|выделен|ハイライト|标注|文章剪切/i;
-const NOTE_WORDS = /\b(?:note|notiz|nota|notitie)\b|заметка|メモ|笔记|备注/i;
-const BOOKMARK_WORDS =
-  /bookmark|lesezeichen|marcador|signet|segnalibro|bladwijzer|закладка|ブックマーク|书签/i;
+// prettier-ignore
+const KIND_WORDS: Record<CardKind, string[]> = {
+  highlight: [
+    'highlight', 'underline', 'article', 'markierung', 'subraya', 'resaltado', 'surligne', 'evidenziazione',
+    'destaque', 'markering', 'выделен', 'ハイライト', '标注', '文章剪切',
+  ],
+  note: ['note', 'notiz', 'nota', 'notitie', 'заметка', 'メモ', '笔记', '备注'],
+  bookmark: [
+    'bookmark', 'lesezeichen', 'marcador', 'signet', 'segnalibro', 'bladwijzer', 'закладка', 'ブックマーク', '书签',
+  ],
+};
 
 /** Stems without the first letter, whose case differs between firmware versions. */
 const LOCATION_WORD_STEMS = [
@@ -33,13 +39,12 @@ const LOCATION_WORD_STEMS = [
   '位置',
 ];
 
-const PAGE_AFTER_WORD = /(?:page|seite|gina|странице|страница)\s+(\d[\d.,]*|[ivxlcdm]+\b)/i;
+const PAGE_AFTER_WORD = /(?:age|Seite|gina|траниц[еа])\s+(\d[\d.,]*|[ivxlcdmIVXLCDM]+\b)/;
 const PAGE_BEFORE_WORD = /(\d+|[ivxlcdm]+)(?:-\w+)?\s*(?:ページ|页)/i;
 
 function findKind(text: string): CardKind | null {
-  if (HIGHLIGHT_WORDS.test(text)) return 'highlight';
-  if (NOTE_WORDS.test(text)) return 'note';
-  return BOOKMARK_WORDS.test(text) ? 'bookmark' : null;
+  const lowerCaseText = text.toLowerCase();
+  return CARD_KINDS.find((kind) => KIND_WORDS[kind].some((word) => lowerCaseText.includes(word))) ?? null;
 }
 
 function findPage(text: string): Clipping['page'] {
