@@ -1,16 +1,7 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from './dev/findChromium';
 
 const PORT = 8082;
-
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execSync('command -v chromium || command -v chromium-browser || command -v google-chrome')
-      .toString()
-      .trim()
-  );
-}
 
 export default defineConfig({
   testDir: 'e2e',
