@@ -15,8 +15,6 @@ export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-do
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
-export { default as CircleQuestionMarkIcon } from 'lucide-react-native/icons/circle-question-mark';
-export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as CloudOffIcon } from 'lucide-react-native/icons/cloud-off';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as EllipsisVerticalIcon } from 'lucide-react-native/icons/ellipsis-vertical';

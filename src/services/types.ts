@@ -52,7 +52,7 @@ export interface ShareService {
   shareText: (text: string) => Promise<void>;
 }
 
-export interface ClipboardService {
+interface ClipboardService {
   copyText: (text: string) => Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 import type { AppDirectory, FileService } from '../../src/services/types';
-import { FakeDisk } from './FakeDisk';
+import type { FakeDisk } from './FakeDisk';
 
 export class FakeFileService implements FileService {
   texts = new Map<string, string>();

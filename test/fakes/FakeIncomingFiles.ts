@@ -1,5 +1,4 @@
 import type { IncomingFile, IncomingFileService, PickerService } from '../../src/services/types';
-import { pickFile } from '../appDriver';
 
 export class FakeIncomingFiles implements IncomingFileService, PickerService {
   copies = new Map<string, Uint8Array>();

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { KeyValueStore } from '../../src/services/types';
-import { FakeDisk } from './FakeDisk';
+import type { FakeDisk } from './FakeDisk';
 
 const ANDROID_MAX_READ_BYTES = 2 * 1024 * 1024;
 const IOS_MAX_ATOMIC_LENGTH = 1_024;

@@ -12,7 +12,7 @@ import {
 import { buildCards, buildLibrary } from '../builders';
 import { THREE_BLOCKS } from '../clippings';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { FakeEventSource } from '../fakes/FakeEventSource';
+import type { FakeEventSource } from '../fakes/FakeEventSource';
 
 const LIBRARY = buildLibrary({ cards: buildCards(1) });
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { deleteCards } from '../../src/domain/library/cards';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits';
-import { readImportFile } from '../../src/store/imports';
 import {
   advanceTime,
   expectLabel,

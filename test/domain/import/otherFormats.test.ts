@@ -20,6 +20,17 @@ describe('Readwise CSV', () => {
     expect(parseContent(text)).toEqual(parseContent(CSV));
   });
 
+  it.each([
+    ['1 400', '1400'],
+    ['"1,400"', '1400'],
+    ['1400.0', '1400'],
+    ['1.40E+03', '1400'],
+    ['１４００', '1400'],
+    ['#DIV/0!', null],
+  ])('reads the location cell %s as %s', (cell, location) => {
+    expect(importText(CSV.replace('140', cell)).cards[0].location).toBe(location);
+  });
+
   it('reads every row of a file that takes many steps', () => {
     const rows = Array.from({ length: 1_000 }, (_, index) => `"Line one\nof ${index}",Book,,,,,,`);
 

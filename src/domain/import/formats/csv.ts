@@ -41,3 +41,10 @@ export function parseCsvLine(line: string, delimiter: string): string[] {
 export function cleanCsvText(text: string): string {
   return normalizeLineEnds(text).replaceAll('\ufeff', '');
 }
+
+/** Undoes a spreadsheet's number formats, such as `1 400` and `1.40E+03`. An error such as `#DIV/0!` gives ''. */
+export function normalizeNumberCell(cell: string): string {
+  const text = cell.normalize('NFKC').replace(/[\s']/g, '');
+  if (text.startsWith('#')) return '';
+  return /^[\d.,]+e\+?\d+$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}

@@ -8,7 +8,7 @@ import { ClippingCollector } from '../ClippingCollector';
 import { parseNumericDate } from '../numericDate';
 import { parsePage } from '../page';
 import type { Clipping, ParsedFile } from '../types';
-import { cleanCsvText, parseCsvLine, visitCsvRows, type CsvRow } from './csv';
+import { cleanCsvText, normalizeNumberCell, parseCsvLine, visitCsvRows, type CsvRow } from './csv';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet can put a title and blank rows above the header. */
@@ -47,7 +47,7 @@ function addRow(
 
   const getCell = (columnName: string): string => cells[header.columnNames.indexOf(columnName)]?.trim() ?? '';
   const locationType = getCell('locationtype').toLowerCase();
-  const position = getCell('location').replace(/[\s']/g, '');
+  const position = normalizeNumberCell(getCell('location'));
   const tagNames = getCell('tags').split(',').map(collapseWhitespace).filter(Boolean);
   // A name that is too long for a tag is kept in the note.
   const [tags, longNames] = partition(tagNames, (name) => name.length <= MAX_LABEL_NAME_LENGTH);
