@@ -1,5 +1,6 @@
 // Draws the PNG files in assets/: a page with a folded corner and a quotation mark.
 import { chromium } from '@playwright/test';
+import { LIGHT_COLORS } from '../src/theme/colors';
 import { findChromium } from './findChromium';
 
 const ICON_SIZE = 1024;

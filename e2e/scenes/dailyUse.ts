@@ -1,4 +1,3 @@
-import type { Appearance } from '../../src/domain/types';
 import type { Scene } from './types';
 
 export const playLibraryScene: Scene = async (app, capture) => {

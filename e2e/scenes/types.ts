@@ -1,4 +1,4 @@
-import { AppPage } from '../AppPage';
+import type { AppPage } from '../AppPage';
 
 /** Walks through some screens, and calls `capture` on each state. */
 export type Scene = (
