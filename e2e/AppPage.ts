@@ -25,6 +25,12 @@ export class AppPage {
     for (const name of names) await this.findControl(name).click();
   }
 
+  /** A virtualised list renders a row only when it is near the screen. */
+  async scrollToButton(name: RegExp) {
+    await this.page.mouse.move(150, 200);
+    while (!(await this.findControl(name).isVisible())) await this.page.mouse.wheel(0, 300);
+  }
+
   async choose(name: string | RegExp, role: Role = 'radio') {
     await this.findControl(name, role).click();
   }

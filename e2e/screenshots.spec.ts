@@ -18,12 +18,13 @@ const VARIANTS = {
 /** Imitates 200% text size, which a browser lacks. Unlike a phone, it also doubles text that the app caps. */
 function doubleTextSize(page: Page) {
   return page.evaluate(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]:not([data-scaled])')) {
-      const isFixedSize = element.closest('[role=tablist]') || element.textContent?.length === 1;
-      if (isFixedSize) continue;
+    for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-scaled])')) {
+      const isCoverLetter = /^\p{L}$/u.test(element.textContent ?? '');
+      if (isCoverLetter || element.closest('[role=tablist]')) continue;
+      const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.scaled = 'true';
-      element.style.fontSize = `calc(2 * ${element.style.fontSize})`;
-      element.style.lineHeight = `calc(2 * ${element.style.lineHeight})`;
+      element.style.fontSize = `calc(2 * ${fontSize})`;
+      element.style.lineHeight = `calc(2 * ${lineHeight})`;
     }
   });
 }

@@ -1,6 +1,6 @@
 // Drives the whole app, with its real store and navigator, as a reader would.
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../src/App';
@@ -112,4 +112,10 @@ export function expectLabel(label: Name) {
 export function fillDisk({ disk }: FakeServices) {
   allowConsoleOutput(/^save failed/);
   disk.isFull = true;
+}
+
+export function getLastAnnouncement() {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } = jest.mocked(AccessibilityInfo);
+  return (Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility).mock
+    .lastCall?.[0];
 }

@@ -93,6 +93,8 @@ export const playSettingsScene: Scene = async (app, capture) => {
   await app.open();
   await app.press('Settings', /^Back up and restore/);
   const backup = await app.download('Back up now');
+  await capture('backup-dialog');
+  await app.press('Yes, saved');
   await capture('backup');
   await app.pickFile('Choose a backup file', backup.name, backup.text.slice(0, 500));
   await app.findControl('Choose another file').waitFor();

@@ -65,6 +65,7 @@ export const playImportScene: Scene = async (app, capture) => {
   await app.pickFile('Choose a file', 'My Clippings.txt', readFileSync('dev/public/sample-clippings.txt'));
   await app.findText('Import preview').waitFor();
   await capture('preview');
+  await app.scrollToButton(/copy limit/);
   await app.press(/copy limit/);
   await app.page.mouse.wheel(0, 2_000);
   await capture('unparsed-blocks');

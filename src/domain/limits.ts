@@ -9,3 +9,7 @@ export const MAX_AUTHOR_LENGTH = 200;
 export const MAX_LABEL_NAME_LENGTH = 40;
 export const MAX_FEEDBACK_LENGTH = 2_000;
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+
+export function isValidPage(page: number): boolean {
+  return Number.isInteger(page) && page >= 1 && page <= MAX_PAGE;
+}

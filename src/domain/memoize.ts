@@ -3,7 +3,7 @@ interface Cache<Key, Result> {
   set: (key: Key, result: Result) => unknown;
 }
 
-function memoizeIn<Key, Result>(
+function memoizeWithCache<Key, Result>(
   cache: Cache<Key, Result>,
   compute: (key: Key) => Result,
 ): (key: Key) => Result {
@@ -18,12 +18,12 @@ function memoizeIn<Key, Result>(
 
 /** Caches every result for as long as the returned function lives. */
 export function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
-  return memoizeIn(new Map<string, Result>(), compute);
+  return memoizeWithCache(new Map<string, Result>(), compute);
 }
 
 /** Caches a result for as long as its argument lives. The argument must be immutable. */
 export function memoizeByIdentity<Key extends object, Result>(
   compute: (key: Key) => Result,
 ): (key: Key) => Result {
-  return memoizeIn(new WeakMap<Key, Result>(), compute);
+  return memoizeWithCache(new WeakMap<Key, Result>(), compute);
 }

@@ -23,6 +23,9 @@ import {
 /** The version of the record shapes and of the storage and backup layouts. See docs/storage.md. */
 export const FORMAT_VERSION = 1;
 
+/** The app shares and deletes these paths, so they must not leave the exports directory. */
+export const EXPORT_PATH_PATTERN = /^exports\/[^/\\%]+\.(md|txt)$/;
+
 type Unchecked<Value> = { [Field in keyof Value]?: unknown };
 
 const CARD_KIND_SET = new Set<unknown>(CARD_KINDS);
@@ -32,7 +35,7 @@ const SOURCE_FORMAT_SET = new Set<unknown>(SOURCE_FORMATS);
 export const TimeSchema = v.pipe(v.string(), v.isoTimestamp());
 const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const StringListSchema = v.array(v.string());
-const NoteListSchema = v.array(v.object({ textHash: v.string(), location: v.nullable(v.string()) }));
+const NoteListSchema = v.array(v.object({ textHash: v.string(), position: v.nullable(v.string()) }));
 
 function isList(schema: v.GenericSchema, value: unknown): boolean {
   return Array.isArray(value) && (value.length === 0 || v.is(schema, value));
@@ -42,6 +45,8 @@ function isCardSource(value: unknown): boolean {
   const source: Unchecked<CardSource> = value ?? {};
   return (
     SOURCE_FORMAT_SET.has(source.format) &&
+    CARD_KIND_SET.has(source.kind) &&
+    typeof source.textLength === 'number' &&
     (source.page === null || typeof source.page === 'number') &&
     isList(NoteListSchema, source.notes) &&
     isList(StringListSchema, source.tagHashes)
@@ -111,8 +116,7 @@ const ExportRecordSchema: v.GenericSchema<ExportRecord> = v.object({
   scopeType: v.picklist(SCOPE_TYPES),
   scopeId: v.string(),
   format: v.picklist(EXPORT_FORMATS),
-  // The app shares and deletes this path, so it must not leave the exports directory.
-  filePath: v.pipe(v.string(), v.regex(/^exports\/[^/\\%]+\.(md|txt)$/)),
+  filePath: v.pipe(v.string(), v.regex(EXPORT_PATH_PATTERN)),
   cardCount: CountSchema,
   at: TimeSchema,
 });

@@ -39,13 +39,16 @@ export interface Book {
 /** Identifies a note that an import appended to a comment. */
 export interface NoteFingerprint {
   textHash: string;
-  location: string | null;
+  /** The note's location or, without one, its page. */
+  position: string | null;
 }
 
 /** Where a card came from, and what imports gave it. Edits never change it, so a re-import cannot undo them. */
 export interface CardSource {
   format: SourceFormat;
+  kind: CardKind;
   page: number | null;
+  textLength: number;
   notes: NoteFingerprint[];
   tagHashes: string[];
 }

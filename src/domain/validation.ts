@@ -1,6 +1,7 @@
 import type { BookIdentity } from './library/bookIdentity';
 import type { CardInput } from './library/cards';
 import {
+  isValidPage,
   MAX_AUTHOR_LENGTH,
   MAX_CITATION_NOTE_LENGTH,
   MAX_COMMENT_LENGTH,
@@ -14,7 +15,7 @@ import { collapseWhitespace, normalizeLineEnds, normalizeText } from './text';
 import type { Label } from './types';
 
 export interface FieldError {
-  code: 'required' | 'tooLong' | 'invalidPage' | 'nameTaken';
+  code: 'required' | 'tooLong' | 'invalidPage' | 'duplicateName';
   limit?: number;
 }
 
@@ -36,7 +37,7 @@ function validateRequiredText(text: string, maxLength: number): FieldError | und
 
 function validatePage(rawText: string): FieldError | undefined {
   const text = rawText.trim();
-  const isValid = text === '' || (/^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_PAGE);
+  const isValid = text === '' || (/^\d+$/.test(text) && isValidPage(Number(text)));
   return isValid ? undefined : { code: 'invalidPage', limit: MAX_PAGE };
 }
 
@@ -55,7 +56,7 @@ export function validateCardForm(form: CardForm): FieldErrors<CardForm> {
 }
 
 /** `form` must be valid. */
-export function toCardInput(form: CardForm): CardInput {
+export function parseCardForm(form: CardForm): CardInput {
   return {
     ...form,
     excerpt: normalizeLineEnds(form.excerpt).trim(),
@@ -75,6 +76,6 @@ export function validateBookIdentity({ title, author }: BookIdentity): FieldErro
 
 export function validateLabelName(name: string, otherLabels: Label[]): FieldError | undefined {
   const normalizedName = normalizeText(name);
-  const isTaken = otherLabels.some((label) => normalizeText(label.name) === normalizedName);
-  return isTaken ? { code: 'nameTaken' } : validateRequiredText(name, MAX_LABEL_NAME_LENGTH);
+  const isDuplicate = otherLabels.some((label) => normalizeText(label.name) === normalizedName);
+  return isDuplicate ? { code: 'duplicateName' } : validateRequiredText(name, MAX_LABEL_NAME_LENGTH);
 }

@@ -1,9 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+export function announceMessage(message: string): void {
+  // Without the queue, VoiceOver drops a message that coincides with a change of focus.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(message);
+}
 
 /** Has a screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string): void {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useEffect(() => announceMessage(message), [message]);
 }

@@ -9,6 +9,7 @@ import { Screen } from '../components/layout/Screen';
 import { ScrollBody } from '../components/layout/ScrollBody';
 import { StackHeader } from '../components/layout/StackHeader';
 import { updateSettings } from '../domain/library/settings';
+import { useConfirm } from '../hooks/useConfirm';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
 import { useFailureToast } from '../hooks/useFailureToast';
 import { useRestoreFromFile } from '../hooks/useRestoreFromFile';
@@ -25,6 +26,7 @@ export function BackupScreen(): ReactNode {
   const { share, getCurrentTime } = useServices();
   const { lastBackupAt } = useAppSelector(selectSettings);
   const tryOperation = useFailureToast();
+  const confirm = useConfirm();
   const saveChange = useSaveChange();
   const restoreFromFile = useRestoreFromFile();
 
@@ -32,7 +34,14 @@ export function BackupScreen(): ReactNode {
     const file = await tryOperation('save', dispatch(writeBackupFile()));
     if (!file || (await tryOperation('share', share.shareFile(file.path, 'application/json'))) === null)
       return;
-    await saveChange((library) => updateSettings(library, { lastBackupAt: file.createdAt }));
+    // The share sheet reports a cancellation and a success alike.
+    const isSaved = await confirm({
+      title: t('backup.savedTitle'),
+      message: t('backup.savedMessage'),
+      confirmLabel: t('backup.saved'),
+      cancelLabel: t('backup.notSaved'),
+    });
+    if (isSaved) await saveChange((library) => updateSettings(library, { lastBackupAt: file.createdAt }));
   });
 
   return (

@@ -10,7 +10,7 @@ import { editCard } from '../domain/library/cards';
 import { getLabelNames } from '../domain/library/labels';
 import { findCard } from '../domain/library/queries';
 import type { Book, Card, Label } from '../domain/types';
-import { toCardInput, type CardForm } from '../domain/validation';
+import { parseCardForm, type CardForm } from '../domain/validation';
 import { useCardActions } from '../hooks/useCardActions';
 import { useOpenOverlay } from '../hooks/useOverlay';
 import { useScreenRecord } from '../hooks/useScreenRecord';
@@ -23,7 +23,7 @@ import { CardEditor } from './card/CardEditor';
 import { QuotationSheet } from './card/QuotationSheet';
 import { useCardForm } from './card/useCardForm';
 
-function toCardForm(card: Card, tags: Label[]): CardForm {
+function createCardForm(card: Card, tags: Label[]): CardForm {
   const { excerpt, comment, citationNote, status, inReviewList } = card;
   return {
     excerpt,
@@ -52,7 +52,7 @@ function StoredCardEditor({
   const openOverlay = useOpenOverlay();
   const { copyText } = useTextSharing();
   const { confirmDeletion } = useCardActions();
-  const form = useCardForm(toCardForm(card, tags), { isDiscardable: isDeleted });
+  const form = useCardForm(createCardForm(card, tags), { isDiscardable: isDeleted });
 
   return (
     <CardEditor
@@ -69,7 +69,7 @@ function StoredCardEditor({
             icon={ShareIcon}
             label={t('card.quote')}
             onPress={() =>
-              openOverlay(<QuotationSheet quotation={formatQuotation(toCardInput(form.values), book)} />)
+              openOverlay(<QuotationSheet quotation={formatQuotation(parseCardForm(form.values), book)} />)
             }
           />
           <IconButton icon={TrashIcon} label={t('card.delete')} onPress={() => confirmDeletion([card])} />

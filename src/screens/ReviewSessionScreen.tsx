@@ -24,7 +24,7 @@ export function ReviewSessionScreen({ route, navigation }: StackScreenProps<'Rev
       </Screen>
     );
   }
-  if (session.queue.length === 0) {
+  if (session.queue.length === 0 || session.isFinishedEarly) {
     return (
       <Screen header={<StackHeader onClose={navigation.goBack} />}>
         <SessionSummary answeredCards={session.answeredCards}>

@@ -29,15 +29,15 @@ function splitText(text: string): string[] {
  */
 export class ChunkStore {
   private readonly keyValueStore: KeyValueStore;
-  /** Chunks that the stored root refers to, or may refer to after a rejected root write. */
-  private committedIds: ChunkIds;
+  /** Chunks that the stored root may refer to. Only a successful root write can release them. */
+  private retainedIds: ChunkIds;
   /** Chunks written since the last root write. */
   private pendingIds: ChunkIds = [];
   private nextId: number;
 
   private constructor(keyValueStore: KeyValueStore, storedIds: ChunkIds) {
     this.keyValueStore = keyValueStore;
-    this.committedIds = storedIds;
+    this.retainedIds = storedIds;
     this.nextId = (max(storedIds) ?? 0) + 1;
   }
 
@@ -80,15 +80,15 @@ export class ChunkStore {
    */
   async writeRoot(root: string, referencedIds: ChunkIds): Promise<void> {
     // On iOS a rejected write can still take effect, so both generations stay until a write succeeds.
-    this.committedIds = this.committedIds.concat(this.pendingIds);
+    this.retainedIds = this.retainedIds.concat(this.pendingIds);
     this.pendingIds = [];
     await this.keyValueStore.setItem(ROOT_KEY, root);
-    const isRemoved = await this.removeChunks(difference(this.committedIds, referencedIds));
-    if (isRemoved) this.committedIds = referencedIds;
+    const isRemoved = await this.removeChunks(difference(this.retainedIds, referencedIds));
+    if (isRemoved) this.retainedIds = referencedIds;
   }
 
   hasUnreferencedChunks(referencedIds: ChunkIds): boolean {
-    return difference(this.committedIds, referencedIds).length > 0;
+    return difference(this.retainedIds, referencedIds).length > 0;
   }
 
   /** Frees the space that a failed commit took. */

@@ -4,7 +4,7 @@ import type { CollectionKey, Library } from '../domain/types';
 import { logError } from '../services/logError';
 import type { KeyValueStore } from '../services/types';
 import { ChunkStore, type ChunkIds } from './ChunkStore';
-import { assembleCollection, toRecordLists, type StoredCollection } from './collections';
+import { assembleCollection, getRecordLists, type StoredCollection } from './collections';
 import { readSegments, writeSegments } from './segments';
 
 const ChunkIdsSchema = v.array(v.number());
@@ -25,6 +25,12 @@ interface Generation {
   root: v.InferOutput<typeof RootSchema>;
   manifest: Manifest;
 }
+
+/** Its root is written before the first chunk, so that chunks without a root always mean damage. */
+const EMPTY_GENERATION: Generation = {
+  root: { formatVersion: FORMAT_VERSION, revision: '', manifestChunkIds: [] },
+  manifest: {},
+};
 
 function buildManifest(collections: StoredCollections): Manifest {
   const manifest: Manifest = {};
@@ -53,9 +59,17 @@ export class LibraryStorage {
 
   /** Reads the manifest, which `load` needs. Writes nothing. Rejects if the data is unreadable. */
   async open(): Promise<'empty' | 'found' | 'newer_version'> {
+    this.chunkStore = undefined;
+    this.generation = undefined;
+    this.collections = new Map();
     const chunkStore = await this.getChunkStore();
     const rootText = await chunkStore.readRoot();
-    if (rootText === null) return 'empty';
+    if (rootText === null && chunkStore.hasUnreferencedChunks([]))
+      throw new Error('Chunks exist, but the root is missing');
+    if (rootText === null || rootText === JSON.stringify(EMPTY_GENERATION.root)) {
+      this.generation = EMPTY_GENERATION;
+      return 'empty';
+    }
     const rootJson: unknown = JSON.parse(rootText);
     if (hasNewerFormatVersion(rootJson)) return 'newer_version';
 
@@ -78,12 +92,13 @@ export class LibraryStorage {
     const chunkStore = await this.getChunkStore();
     const collections = new Map(this.collections);
     try {
+      if (this.generation === EMPTY_GENERATION) await this.switchGeneration(EMPTY_GENERATION);
       await transaction(async (key, value) => {
         const stored = collections.get(key);
         if (stored?.value === value) return;
         const segmentsByList = await writeSegments(
           chunkStore,
-          toRecordLists(key, value),
+          getRecordLists(key, value),
           stored?.segmentsByList,
         );
         collections.set(key, { value, segmentsByList });
@@ -97,19 +112,22 @@ export class LibraryStorage {
       this.collections = collections;
     } catch (error) {
       await chunkStore.removePendingChunks();
-      // This also writes the previous root back, in case the rejected write took effect.
-      await this.removeUnreferencedChunks().catch((rollbackError) => logError('rollback', rollbackError));
+      await this.cleanUpInterruptedCommit().catch((rollbackError) => logError('rollback', rollbackError));
       throw error;
     }
   }
 
-  /** Removes the chunks that an interrupted commit left. */
-  async removeUnreferencedChunks(): Promise<void> {
+  async hasUnreferencedChunks(): Promise<boolean> {
     const chunkStore = await this.getChunkStore();
-    const { generation } = this;
-    if (!generation || !chunkStore.hasUnreferencedChunks(listChunkIds(generation))) return;
-    // Writing the root again proves that it is on disk, and not only in the read cache of iOS.
-    await this.switchGeneration(generation);
+    return this.generation !== undefined && chunkStore.hasUnreferencedChunks(listChunkIds(this.generation));
+  }
+
+  /**
+   * Writes the current root again, in case a rejected root write took effect on disk or in the read cache of
+   * iOS, and then removes the chunks that it does not refer to.
+   */
+  async cleanUpInterruptedCommit(): Promise<void> {
+    if (this.generation && (await this.hasUnreferencedChunks())) await this.switchGeneration(this.generation);
   }
 
   /** The revision of the last commit, or an empty string if nothing is stored. */

@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import { assertConsistentLibrary } from '../domain/backup/consistency';
 import type { Backup } from '../domain/backup/format';
 import { parseBackup } from '../domain/backup/parseBackup';
 import { serializeBackup } from '../domain/backup/serializeBackup';
@@ -47,6 +48,7 @@ export class SnapshotStore {
       const latestFile = await this.findLatestFile();
       if (latestFile?.revision === revision) return;
       const path = `snapshots/${(latestFile?.sequenceNumber ?? 0) + 1}-${revision}.json`;
+      await runTask(assertConsistentLibrary(backup.library));
       await writeFileAtomically(this.files, path, serializeBackup(backup));
       await clearDirectory(this.files, 'snapshots', [path]);
     });

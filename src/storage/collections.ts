@@ -11,7 +11,7 @@ export interface StoredCollection<Value = unknown> {
   segmentsByList: SegmentsByList;
 }
 
-export function toRecordLists(key: CollectionKey, value: Library[CollectionKey]): unknown[][] {
+export function getRecordLists(key: CollectionKey, value: Library[CollectionKey]): unknown[][] {
   if (key === 'cards') return Object.values(value);
   return [Array.isArray(value) ? value : [value]];
 }

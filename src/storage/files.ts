@@ -57,3 +57,13 @@ export async function consumeIncomingFile<Result>(
     await incomingFiles.deleteCopy(file).catch((error) => logError('deleteCopy', error));
   }
 }
+
+/** Deletes the records first, so that an interruption leaves only unreferenced files, which a launch removes. */
+export async function deleteRecordsAndFiles(
+  deleteRecords: () => Promise<unknown>,
+  deleteFiles: () => Promise<void>,
+): Promise<void> {
+  // Deleting records is a write, which on a full disk succeeds only after the files are gone.
+  await deleteRecords().catch(() => deleteFiles().then(deleteRecords));
+  await deleteFiles();
+}

@@ -5,7 +5,9 @@ import { BACKUP_HEADER_BYTE_COUNT, BackupError, hasBackupHeader, type Backup } f
 import { parseBackup } from '../domain/backup/parseBackup';
 import { serializeBackup } from '../domain/backup/serializeBackup';
 import { updateSettings } from '../domain/library/settings';
+import { EXPORT_PATH_PATTERN } from '../domain/schema';
 import { runTask, type TaskOptions } from '../domain/task';
+import type { ChangeContext, ExportRecord } from '../domain/types';
 import type { IncomingFile } from '../services/types';
 import { consumeIncomingFile, writeFileAtomically } from '../storage/files';
 import type { AppThunk } from './types';
@@ -47,10 +49,28 @@ export function readBackupFile(file: IncomingFile, taskOptions?: TaskOptions): A
     });
 }
 
-/** Replaces the library. The export files on this phone keep their history records. */
+/** A record for an export file whose own record was lost with the library. Its scope and size are unknown. */
+function createRecoveredRecord(filePath: string, { now, createId }: ChangeContext): ExportRecord {
+  const format = filePath.endsWith('.md') ? 'md' : 'txt';
+  return { id: createId(), scopeType: 'book', scopeId: '', format, filePath, cardCount: 0, at: now };
+}
+
+/** Replaces the library. Every export file on this phone stays in the history. */
 export function restoreBackup({ library }: Backup): AppThunk<Promise<CompletedWrite>> {
-  return replaceLibrary(({ exportRecords }) => ({
-    ...library,
-    exportRecords: sortBy(unionBy(exportRecords, library.exportRecords, 'filePath'), 'at'),
-  }));
+  return (dispatch, _getState, { services }) =>
+    dispatch(
+      replaceLibrary(async (currentLibrary, context) => {
+        const paths = (await services.files.listFiles('exports')).filter((path) =>
+          EXPORT_PATH_PATTERN.test(path),
+        );
+        const recoveredRecords = paths.map((path) => createRecoveredRecord(path, context));
+        const records = unionBy(
+          currentLibrary.exportRecords,
+          library.exportRecords,
+          recoveredRecords,
+          'filePath',
+        );
+        return { ...library, exportRecords: sortBy(records, 'at') };
+      }),
+    );
 }

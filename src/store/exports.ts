@@ -5,7 +5,7 @@ import { getScopeName } from '../domain/library/queries';
 import { updateSettings } from '../domain/library/settings';
 import type { ExportRecord, Library, Scope } from '../domain/types';
 import { logError } from '../services/logError';
-import { writeFileAtomically } from '../storage/files';
+import { deleteRecordsAndFiles, writeFileAtomically } from '../storage/files';
 import type { AppThunk } from './types';
 import { writeLibrary } from './write';
 
@@ -21,7 +21,7 @@ export function exportScope(scope: Scope, options: ExportOptions): AppThunk<Prom
     const cards = getExportCards(library, scope, options);
     const scopeName = getScopeName(library, scope);
     if (!scopeName || cards.length === 0)
-      throw new Error(`The ${scope.type} with id ${scope.id} has no cards`);
+      throw new Error(`The ${scope.type} with id ${scope.id} is missing or has no cards`);
 
     const time = getCurrentTime();
     const usedPaths = library.exportRecords
@@ -57,14 +57,13 @@ export function shareExport({ filePath, format }: ExportRecord): AppThunk<Promis
 }
 
 export function deleteExport({ id, filePath }: ExportRecord): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    await dispatch(
-      writeLibrary((library) => ({
-        ...library,
-        exportRecords: library.exportRecords.filter((record) => record.id !== id),
-      })),
+  const removeRecord = writeLibrary((library) => ({
+    ...library,
+    exportRecords: library.exportRecords.filter((record) => record.id !== id),
+  }));
+  return (dispatch, _getState, { services }) =>
+    deleteRecordsAndFiles(
+      () => dispatch(removeRecord),
+      () => services.files.deleteFile(filePath),
     );
-    // If this fails, the next launch removes the file, because no record refers to it.
-    await services.files.deleteFile(filePath).catch((error) => logError('deleteFile', error));
-  };
 }

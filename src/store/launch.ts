@@ -8,9 +8,9 @@ import { publishLibrary, setLoadFailure, type LoadFailure } from './librarySlice
 import type { AppThunk, Dependencies } from './types';
 
 async function readLibrary({ storage, snapshots }: Dependencies): Promise<Library | LoadFailure> {
-  const content = await storage.open();
-  if (content === 'newer_version') return content;
-  if (content === 'empty') return (await snapshots.findLatestFile()) ? 'missing' : EMPTY_LIBRARY;
+  const storageStatus = await storage.open();
+  if (storageStatus === 'newer_version') return storageStatus;
+  if (storageStatus === 'empty') return (await snapshots.findLatestFile()) ? 'missing' : EMPTY_LIBRARY;
 
   const library: Library = {
     books: await storage.load('books'),
@@ -28,7 +28,7 @@ async function readLibrary({ storage, snapshots }: Dependencies): Promise<Librar
 
 /** Removes the chunks and export files that an interrupted write left without a reference. */
 async function removeUnreferencedData({ storage, services }: Dependencies, library: Library): Promise<void> {
-  await storage.removeUnreferencedChunks();
+  await storage.cleanUpInterruptedCommit();
   const exportPaths = library.exportRecords.map((record) => record.filePath);
   await clearDirectory(services.files, 'exports', exportPaths);
 }

@@ -5,7 +5,7 @@ import type { AppThunk } from './types';
 /** Writes a snapshot unless the latest one is current. Never runs before the library has loaded. */
 export function updateSnapshot(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services, storage, snapshots, enqueueWrite }) => {
-    // Read between two writes, the state and the revision belong together.
+    // The queue guarantees that `library` and `revision` come from the same commit.
     const { loadStatus, library, revision } = await enqueueWrite(async () => ({
       ...getState(),
       revision: storage.getRevision(),

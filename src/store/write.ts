@@ -43,12 +43,7 @@ export function replaceLibrary(change: LibraryChange): AppThunk<Promise<Complete
   return writeLibrary(change, ['ready', 'unreadable', 'missing']);
 }
 
-/** Reverts `write` unless a later write, which that would lose, has followed it. Resolves to whether it did. */
-export function undoWrite(write: CompletedWrite): AppThunk<Promise<boolean>> {
-  return async (dispatch) => {
-    const { after } = await dispatch(
-      writeLibrary((library) => (library === write.after ? write.before : library)),
-    );
-    return after === write.before;
-  };
+/** Reverts `write` if it is still the latest write. Otherwise changes nothing. */
+export function undoWrite({ before, after }: CompletedWrite): AppThunk<Promise<CompletedWrite>> {
+  return writeLibrary((library) => (library === after ? before : library));
 }

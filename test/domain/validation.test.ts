@@ -1,5 +1,5 @@
 import {
-  toCardInput,
+  parseCardForm,
   validateBookIdentity,
   validateCardForm,
   validateLabelName,
@@ -46,9 +46,9 @@ it.each(['0', '100001', '-1', '1.5', '1e3', 'xiv'])('refuses the page “%s”',
 });
 
 it('refuses a name that differs from another only in case and spacing', () => {
-  expect(validateLabelName(' Book  Club', [buildLabel('book club')])).toEqual({ code: 'nameTaken' });
+  expect(validateLabelName(' Book  Club', [buildLabel('book club')])).toEqual({ code: 'duplicateName' });
 });
 
 it('turns a blank location and page into null', () => {
-  expect(toCardInput({ ...FORM, location: ' ', page: ' ' })).toMatchObject({ location: null, page: null });
+  expect(parseCardForm({ ...FORM, location: ' ', page: ' ' })).toMatchObject({ location: null, page: null });
 });

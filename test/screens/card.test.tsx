@@ -69,6 +69,26 @@ it('does not create a tag from a discarded form', async () => {
   expect((await readStoredLibrary(services)).tags).toEqual([]);
 });
 
+it('asks before closing the tag picker with a changed selection', async () => {
+  await pressButtons('Add tag');
+  await fillField('Find or create a tag', 'ethics');
+
+  await pressButtons('Create “ethics”', 'Close');
+
+  expectText('Discard your changes?');
+});
+
+it('adds a typed tag on Done although another tag contains it', async () => {
+  await pressButtons('Add tag');
+  await fillField('Find or create a tag', 'heart');
+  await pressButtons('Create “heart”');
+  await fillField('Find or create a tag', 'art');
+
+  await pressButtons('Done');
+
+  expectLabel('Remove tag art');
+});
+
 it('sets the status when the card is added to the review list', async () => {
   await pressControl('In review list', 'switch');
 

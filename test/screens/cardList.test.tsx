@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as snippets from '../../src/domain/search/snippet';
 import {
   expectText,
+  getLastAnnouncement,
   fillField,
   launchApp,
   longPressButton,
@@ -32,6 +33,12 @@ it('adds a swiped card to the review list', async () => {
   await swipeView('swipe-card-2', -120);
 
   expect((await readStoredCards(services))[1]).toMatchObject(LISTED);
+});
+
+it('announces the toast', async () => {
+  await swipeView('swipe-card-2', -120);
+
+  expect(getLastAnnouncement()).toBe('Added to your review list');
 });
 
 it('ignores a short swipe', async () => {

@@ -112,6 +112,20 @@ describe('the preview', () => {
     expect((await readStoredLibrary(services)).importRuns).toHaveLength(1);
   });
 
+  it('closes no other screen when it is closed during a slow save', async () => {
+    const services = await launchApp();
+    await pressButtons('Settings');
+    await previewFile(services, THREE_BLOCKS);
+    jest
+      .spyOn(services.keyValueStore, 'setItem')
+      .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 2_000)));
+
+    await pressButtons(/^Confirm/, 'Close');
+    await advanceTime(2_000);
+
+    expectText('Delete all data');
+  });
+
   it('leaves out an unchecked book', async () => {
     await previewFile(await launchApp(), THREE_BLOCKS);
 

@@ -1,5 +1,4 @@
 import { userEvent } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import {
   expectLabel,
   expectNoText,
@@ -7,6 +6,7 @@ import {
   fillDisk,
   fillField,
   getControl,
+  getLastAnnouncement,
   launchApp,
   openTab,
   pressButtons,
@@ -72,9 +72,7 @@ describe('a list session', () => {
   it('announces what is revealed', async () => {
     await pressButtons('Tap to reveal the source');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'The Quiet Orchard. Mara Linde. My comment',
-    );
+    expect(getLastAnnouncement()).toBe('The Quiet Orchard. Mara Linde. My comment');
   });
 
   it('writes nothing for Skip', async () => {
@@ -113,6 +111,12 @@ describe('a list session', () => {
 
     expectText('1 of 3');
     expect((await readStoredCards(services))[0]).toMatchObject({ ...LISTED, lastReviewedAt: null });
+  });
+
+  it('resumes the whole list when an answer is undone after Finish', async () => {
+    await pressButtons('Again', 'Finish', 'Undo last answer');
+
+    expectText('1 of 3');
   });
 
   it('stays on the card when the answer cannot be saved', async () => {

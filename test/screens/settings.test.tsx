@@ -106,9 +106,15 @@ describe('Back up and restore', () => {
   });
 
   it('shows the date of the last backup in Settings', async () => {
-    await pressButtons('Back up now', 'Back');
+    await pressButtons('Back up now', 'Yes, saved', 'Back');
 
     expectLabel('Back up and restore, 9 Jan 2027');
+  });
+
+  it('records no backup when the reader did not save the file', async () => {
+    await pressButtons('Back up now', 'Not yet');
+
+    expectText('You have not made a backup yet');
   });
 
   it('records no backup when the share sheet fails', async () => {

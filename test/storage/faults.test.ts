@@ -1,13 +1,14 @@
 // Each write is interrupted at each of its disk operations in turn, with each kind of fault, and the app is relaunched.
 import { DEFAULT_IMPORT_OPTIONS } from '../../src/domain/import/plan/types';
 import {
+  addBookIfMissing,
   deleteBook,
-  ensureBook,
   mergeBooks,
   renameBook,
   setBookTopics,
 } from '../../src/domain/library/books';
 import { addCard, changeCardTags, deleteCards, editCard } from '../../src/domain/library/cards';
+import { EMPTY_LIBRARY } from '../../src/domain/library/emptyLibrary';
 import { deleteLabel, renameLabel } from '../../src/domain/library/labels';
 import { updateSettings } from '../../src/domain/library/settings';
 import { answerCard } from '../../src/domain/review/answers';
@@ -65,7 +66,7 @@ const WRITES: Record<string, Write> = {
   'a card deletion': writeChange((library) => deleteCards(library, [cards[0]])),
   'a review answer': writeChange((library, context) => answerCard(library, cards[0], 'again', context)),
   'a new book': writeChange((library, context) =>
-    ensureBook(library, { title: 'Paper', author: '' }, context),
+    addBookIfMissing(library, { title: 'Paper', author: '' }, context),
   ),
   'a book rename': writeChange((library, context) =>
     renameBook(library, 'book-1', { title: 'Orchard', author: '' }, context),
@@ -162,6 +163,21 @@ describe.each(Object.entries(WRITES))('%s', (_name, write) => {
       }
     },
   );
+});
+
+describe('the first write', () => {
+  const FIRST_WRITE_OPERATION_COUNT = 7;
+
+  it.each(FAULT_KINDS)('relaunches to an empty or a whole library after a %s fault', async (kind) => {
+    for (let offset = 0; offset < FIRST_WRITE_OPERATION_COUNT; offset += 1) {
+      const { store, services } = await launchStoreWith(EMPTY_LIBRARY);
+      services.disk.injectFault(kind, offset);
+      await expect(store.dispatch(writeLibrary(() => LIBRARY))).rejects.toThrow('Injected');
+      services.disk.clearFault();
+
+      expect([EMPTY_LIBRARY, LIBRARY]).toContainEqual(await readStoredLibrary(services));
+    }
+  });
 });
 
 describe('a snapshot', () => {

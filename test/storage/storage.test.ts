@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { parseBackup } from '../../src/domain/backup/parseBackup';
 import { deleteCards } from '../../src/domain/library/cards';
+import { EMPTY_LIBRARY } from '../../src/domain/library/emptyLibrary';
+import { updateSettings } from '../../src/domain/library/settings';
 import { answerCard } from '../../src/domain/review/answers';
 import { runTaskSync } from '../../src/domain/task';
+import { loadLibrary } from '../../src/store/launch';
 import { writeLibrary } from '../../src/store/write';
 import { buildCard, buildCards, buildLibrary } from '../builders';
 import { importText } from '../clippings';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { launchStore, launchStoreWith, readStoredLibrary } from '../launchStore';
+import { launchStore, launchStoreWith, readStoredCards, readStoredLibrary } from '../launchStore';
 import { allowConsoleOutput } from '../setup/guards';
 
 describe('a stored library', () => {
@@ -45,6 +48,25 @@ describe('a stored library', () => {
 
     expect(services.keyValueStore.getAllText()).not.toMatch(/winters/);
   });
+});
+
+it('does not start an empty library over chunks whose root is missing', async () => {
+  allowConsoleOutput(/^readLibrary failed/);
+  const { services } = await launchStoreWith(buildLibrary());
+  services.keyValueStore.values.delete('quotefold/root');
+
+  expect((await launchStore(services)).getState().loadStatus).toBe('unreadable');
+});
+
+it('overwrites no chunk of a library that appears only on a second load', async () => {
+  const { services: filledServices } = await launchStoreWith(buildLibrary({ cards: buildCards(2) }));
+  const { store, services } = await launchStoreWith(EMPTY_LIBRARY);
+  services.keyValueStore.values = filledServices.keyValueStore.values;
+
+  await store.dispatch(loadLibrary());
+  await store.dispatch(writeLibrary((library) => updateSettings(library, { appearance: 'dark' })));
+
+  expect(await readStoredCards(services)).toHaveLength(2);
 });
 
 describe.each([

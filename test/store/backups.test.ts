@@ -8,11 +8,13 @@ import { MAX_IMPORT_BYTES } from '../../src/domain/limits';
 import { runTaskSync } from '../../src/domain/task';
 import { readBackupFile, restoreBackup, writeBackupFile } from '../../src/store/backups';
 import { deleteAllData } from '../../src/store/deleteAllData';
-import { updateSnapshot } from '../../src/store/snapshots';
+import { exportScope } from '../../src/store/exports';
+import { readSnapshot, updateSnapshot } from '../../src/store/snapshots';
 import { writeLibrary } from '../../src/store/write';
-import { buildCardInput, buildCards, buildLibrary, LISTED } from '../builders';
+import { buildCard, buildCardInput, buildCards, buildExportOptions, buildLibrary, LISTED } from '../builders';
 import { importText, THREE_BLOCKS } from '../clippings';
 import { buildBackupText, launchStore, launchStoreWith, readStoredLibrary } from '../launchStore';
+import { allowConsoleOutput } from '../setup/guards';
 
 const BACKUP_TEXT = buildBackupText(buildLibrary({ cards: buildCards(2) }));
 
@@ -99,4 +101,30 @@ it('does not rewrite a snapshot that is current', async () => {
   await (await launchStore(services)).dispatch(updateSnapshot());
 
   expect(services.files.getPaths()).toEqual(originalPaths);
+});
+
+it('keeps an export that is newer than the snapshot through a recovery', async () => {
+  const { store, services } = await launchStoreWith(buildLibrary({ cards: buildCards(1) }));
+  await store.dispatch(updateSnapshot());
+  const { filePath } = await store.dispatch(
+    exportScope({ type: 'book', id: 'book-1' }, buildExportOptions()),
+  );
+  services.keyValueStore.values.clear();
+
+  const recoveringStore = await launchStore(services);
+  await recoveringStore.dispatch(restoreBackup((await recoveringStore.dispatch(readSnapshot()))!));
+  await launchStore(services);
+
+  expect(await services.files.listFiles('exports')).toEqual([filePath]);
+});
+
+it('does not replace a good snapshot with one that could not be restored', async () => {
+  allowConsoleOutput(/^writeSnapshot failed/);
+  const { store } = await launchStoreWith(buildLibrary());
+  await store.dispatch(updateSnapshot());
+
+  await store.dispatch(writeLibrary(() => buildLibrary({ cards: [buildCard({ tagIds: ['missing'] })] })));
+  await store.dispatch(updateSnapshot());
+
+  expect((await store.dispatch(readSnapshot()))?.library).toEqual(buildLibrary());
 });

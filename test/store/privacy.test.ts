@@ -9,7 +9,7 @@ import { updateSnapshot } from '../../src/store/snapshots';
 import { writeLibrary } from '../../src/store/write';
 import { buildCard, buildCards, buildExportOptions, buildLibrary } from '../builders';
 import { importText, THREE_BLOCKS } from '../clippings';
-import { launchStore, launchStoreWith } from '../launchStore';
+import { launchStore, launchStoreWith, readStoredLibrary } from '../launchStore';
 import { allowConsoleOutput } from '../setup/guards';
 
 it.each([
@@ -70,4 +70,22 @@ it('logs the class of an error and not its message', () => {
   logError('load', new SyntaxError('Unexpected token in "Trees remember"'));
 
   expect(messages).toEqual(['load failed: SyntaxError']);
+});
+
+it('deletes all data on a disk that is full until the snapshot is gone', async () => {
+  const { store, services } = await launchStoreWith(buildLibrary());
+  await store.dispatch(updateSnapshot());
+  Object.defineProperty(services.disk, 'isFull', { get: () => services.files.getPaths().length > 0 });
+
+  await store.dispatch(deleteAllData());
+
+  expect(await readStoredLibrary(services)).toEqual(EMPTY_LIBRARY);
+});
+
+it('does not report success for Delete all data while old chunks remain', async () => {
+  allowConsoleOutput(/^removeChunks failed/);
+  const { store, services } = await launchStoreWith(buildLibrary());
+  jest.spyOn(services.keyValueStore, 'multiRemove').mockRejectedValue(new Error('Refused'));
+
+  await expect(store.dispatch(deleteAllData())).rejects.toThrow('could not be removed');
 });

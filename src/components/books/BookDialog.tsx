@@ -4,6 +4,7 @@ import { UNKNOWN_AUTHOR, type BookIdentity } from '../../domain/library/bookIden
 import { hasErrors, validateBookIdentity } from '../../domain/validation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useCloseOverlay } from '../../hooks/useOverlay';
+import { useGuardedOverlayClose } from '../../hooks/useUnsavedChangesGuard';
 import { TextField } from '../controls/TextField';
 import { Dialog } from '../overlays/Dialog';
 
@@ -20,6 +21,9 @@ export function BookDialog({ heading, initialIdentity, onSave }: BookDialogProps
   const [title, setTitle] = useState(initialIdentity.title);
   const [author, setAuthor] = useState(initialIdentity.author);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const dismiss = useGuardedOverlayClose(
+    title !== initialIdentity.title || author !== initialIdentity.author,
+  );
   const errors = validateBookIdentity({ title, author });
   const visibleErrors = wasSubmitted ? errors : {};
 
@@ -31,7 +35,7 @@ export function BookDialog({ heading, initialIdentity, onSave }: BookDialogProps
   return (
     <Dialog
       title={heading}
-      hasTypedText={title !== initialIdentity.title || author !== initialIdentity.author}
+      onDismiss={dismiss}
       confirmButton={{ label: t('common.save'), isBusy: isSaving, onPress: save }}
     >
       <TextField

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BookIdentity } from '../../domain/library/bookIdentity';
-import { ensureBook, findBookByIdentity } from '../../domain/library/books';
+import { addBookIfMissing, findBookByIdentity } from '../../domain/library/books';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { useAppStore } from '../../store/hooks';
 import { selectBooks } from '../../store/selectors';
@@ -14,7 +14,7 @@ export function NewBookDialog({ onCreated }: { onCreated: (bookId: string) => vo
   const saveChange = useSaveChange();
 
   async function createBook(identity: BookIdentity): Promise<boolean> {
-    const isSaved = await saveChange((library, context) => ensureBook(library, identity, context));
+    const isSaved = await saveChange((library, context) => addBookIfMissing(library, identity, context));
     const book = findBookByIdentity(selectBooks(store.getState()), identity);
     if (book) onCreated(book.id);
     return isSaved;

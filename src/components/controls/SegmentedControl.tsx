@@ -60,7 +60,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SIZE.touchTarget - 2 * TRACK_PADDING,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
   },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: SHADOW.raised },

@@ -17,5 +17,10 @@ export function TextButton({ label, onPress }: { label: string; onPress: () => v
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.sm },
+  button: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACING.sm,
+  },
 });

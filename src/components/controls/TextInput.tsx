@@ -13,6 +13,8 @@ export function TextInput({ label, variant = 'body', contentStyle, ...props }: T
   return (
     <PaperTextInput
       dense
+      // Removes Paper's cap of 150% on the system text size.
+      maxFontSizeMultiplier={0}
       aria-label={label}
       underlineStyle={styles.underline}
       style={styles.container}

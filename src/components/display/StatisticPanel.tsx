@@ -28,6 +28,6 @@ export function StatisticPanel({ statistics }: { statistics: Statistic[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   statistic: { flexGrow: 1, alignItems: 'center' },
 });

@@ -16,25 +16,19 @@ interface DialogProps {
   title: string;
   confirmButton: ButtonProps;
   cancelLabel?: string | undefined;
-  /** While true, only the buttons close the dialog, so that a stray tap loses nothing. */
-  hasTypedText?: boolean;
+  /** Replaces closing at once, for a tap on the backdrop and for Android back. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
 /** A dialog with Cancel and one main button, for `openOverlay`. */
-export function Dialog({
-  title,
-  confirmButton,
-  cancelLabel,
-  hasTypedText = false,
-  children,
-}: DialogProps): ReactNode {
+export function Dialog({ title, confirmButton, cancelLabel, onDismiss, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const close = useCloseOverlay();
   const maxHeight = useVisibleHeight() - SPACING.xl;
   const width = Math.min(useSafeAreaFrame().width - SPACING.xl, MAX_WIDTH);
   return (
-    <PaperDialog visible dismissable={!hasTypedText} onDismiss={close} style={styles.dialog}>
+    <PaperDialog visible onDismiss={onDismiss ?? close} style={styles.dialog}>
       <View role="dialog" style={[styles.body, { width, maxHeight }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="header">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseOverlay } from '../../hooks/useOverlay';
 import { useVisibleHeight } from '../../hooks/useVisibleHeight';
 import { CONTENT_COLUMN, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
@@ -14,23 +14,26 @@ import { XIcon } from '../icons';
 
 interface SheetProps {
   title: string;
+  /** Replaces closing at once. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet, for `openOverlay`. Android back and a tap on the backdrop close it. */
-export function Sheet({ title, children }: SheetProps): ReactNode {
+export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const close = useCloseOverlay();
   const { bottom } = useSafeAreaInsets();
+  const width = Math.min(useSafeAreaFrame().width, CONTENT_COLUMN.maxWidth);
   const maxHeight = useVisibleHeight() - SPACING.xl;
   return (
     <Modal
       visible
-      onDismiss={close}
+      onDismiss={onDismiss ?? close}
       overlayAccessibilityLabel={t('common.dismiss')}
       style={styles.wrapper}
-      contentContainerStyle={styles.container}
+      contentContainerStyle={{ width }}
     >
       <Animated.View
         role="dialog"
@@ -41,7 +44,12 @@ export function Sheet({ title, children }: SheetProps): ReactNode {
           <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <IconButton icon={XIcon} color="onSurfaceVariant" label={t('common.close')} onPress={close} />
+          <IconButton
+            icon={XIcon}
+            color="onSurfaceVariant"
+            label={t('common.close')}
+            onPress={onDismiss ?? close}
+          />
         </View>
         {children}
       </Animated.View>
@@ -50,8 +58,7 @@ export function Sheet({ title, children }: SheetProps): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
-  container: CONTENT_COLUMN,
+  wrapper: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     paddingHorizontal: 2,
     borderTopLeftRadius: RADIUS.sheet,

@@ -1,10 +1,10 @@
 import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import { ShowToastContext, type ShowToast } from '../../hooks/useToast';
 import type { CompletedWrite } from '../../store/write';
 
 const MESSAGE_DURATION_MS = 4_000;
-const UNDO_DURATION_MS = 8_000;
+const UNDO_DURATION_MS = 10_000;
 
 interface ActiveToast {
   message: string;
@@ -19,7 +19,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<ActiveToast | null>(null);
 
   const showToast = useCallback<ShowToast>((message, undoableWrite) => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
     setToast({ message, undoableWrite, dismiss: () => setToast(null) });
   }, []);
 

@@ -9,6 +9,7 @@ import { validateLabelName } from '../../domain/validation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useMatchingItems } from '../../hooks/useMatchingItems';
 import { useCloseOverlay } from '../../hooks/useOverlay';
+import { useGuardedOverlayClose } from '../../hooks/useUnsavedChangesGuard';
 import { useAppSelector } from '../../store/hooks';
 import { selectLabelUsage } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
@@ -37,6 +38,7 @@ export function LabelPicker({ kind, initialNames, onDone }: LabelPickerProps): R
   const [query, setQuery] = useState('');
   const [selectedNames, setSelectedNames] = useState(initialNames);
   const [pinnedNames, setPinnedNames] = useState(initialNames);
+  const dismiss = useGuardedOverlayClose(xor(selectedNames, initialNames).length > 0);
 
   const names = useMemo(
     () =>
@@ -66,14 +68,11 @@ export function LabelPicker({ kind, initialNames, onDone }: LabelPickerProps): R
   }
 
   const [finish, isSaving] = useExclusiveAction(async () => {
-    if (error) return;
-    // A name that is still in the field counts, unless it only filters the list.
-    const isFilterText = !existingName && matchingNames.length > 0;
-    if ((await onDone(union(selectedNames, isFilterText ? [] : typedNames))) !== false) close();
+    if (!error && (await onDone(union(selectedNames, typedNames))) !== false) close();
   });
 
   return (
-    <Sheet title={t(`labels.${kind}.title`)}>
+    <Sheet title={t(`labels.${kind}.title`)} onDismiss={dismiss}>
       <View style={styles.controls}>
         <SearchField
           label={t(`labels.${kind}.findOrCreate`)}

@@ -1,10 +1,17 @@
-// The rules that relate the records of a library to each other, which a schema cannot express.
+// The rules for a library's values, and for the references between its records, that the schema leaves out.
 import { getAllCards } from '../library/queries';
+import { isValidPage } from '../limits';
 import { visitItems, type Task } from '../task';
-import type { Card, Library } from '../types';
+import { normalizeText } from '../text';
+import type { Card, Label, Library } from '../types';
+import { BackupError } from './format';
 
 function collectIds(records: { id: string }[]): Set<string> {
   return new Set(records.map((record) => record.id));
+}
+
+function hasUniqueNames(labels: Label[]): boolean {
+  return new Set(labels.map((label) => normalizeText(label.name))).size === labels.length;
 }
 
 function isValidTime(time: string | null): boolean {
@@ -13,10 +20,12 @@ function isValidTime(time: string | null): boolean {
 
 function isConsistentCard(card: Card, tagIds: Set<string>): boolean {
   return (
+    card.excerpt !== '' &&
+    (card.page === null || isValidPage(card.page)) &&
+    card.reviewCount >= 0 &&
     card.tagIds.every((tagId) => tagIds.has(tagId)) &&
     (!card.inReviewList || card.status === 'reviewing') &&
-    isValidTime(card.clippedAt) &&
-    isValidTime(card.lastReviewedAt)
+    [card.createdAt, card.clippedAt, card.lastReviewedAt].every(isValidTime)
   );
 }
 
@@ -27,17 +36,22 @@ export function areCardsInTheirBooks({ books, cards }: Library): boolean {
   );
 }
 
-export function* checkConsistency(library: Library): Task<boolean> {
+/** Throws `BackupError` if `library` breaks a rule. */
+export function* assertConsistentLibrary(library: Library): Task<void> {
   const { books, tags, topics } = library;
   const cards = getAllCards(library);
   const tagIds = collectIds(tags);
   const topicIds = collectIds(topics);
-  let areCardsConsistent = true;
-  yield* visitItems(cards, (card) => (areCardsConsistent &&= isConsistentCard(card, tagIds)));
-  return (
-    areCardsConsistent &&
+  const cardIds = new Set<string>();
+  yield* visitItems(cards, (card) => {
+    if (cardIds.has(card.id) || !isConsistentCard(card, tagIds)) throw new BackupError('inconsistent');
+    cardIds.add(card.id);
+  });
+
+  const isConsistent =
     areCardsInTheirBooks(library) &&
     books.every((book) => book.topics.every((topicId) => topicIds.has(topicId))) &&
-    [books, cards, tags, topics].every((records) => collectIds(records).size === records.length)
-  );
+    [books, tags, topics].every((records) => collectIds(records).size === records.length) &&
+    [tags, topics].every(hasUniqueNames);
+  if (!isConsistent) throw new BackupError('inconsistent');
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { decodeUtf8 } from '../decodeUtf8';
 import { COLLECTION_SCHEMAS, FORMAT_VERSION, hasNewerFormatVersion, TimeSchema } from '../schema';
 import { scaleProgress, type Task } from '../task';
-import { checkConsistency } from './consistency';
+import { assertConsistentLibrary } from './consistency';
 import { BackupError, hasBackupHeader, type Backup } from './format';
 
 const JsonSchema = v.pipe(v.string(), v.parseJson());
@@ -24,7 +24,6 @@ export function* parseBackup(bytes: Uint8Array): Task<Backup> {
   const backup = v.safeParse(BackupSchema, json.output, { abortEarly: true });
   if (!backup.success) throw new BackupError('inconsistent');
   const { createdAt, library } = backup.output;
-  const isConsistent = yield* scaleProgress(checkConsistency(library), DECODING_PROGRESS, 1);
-  if (!isConsistent) throw new BackupError('inconsistent');
+  yield* scaleProgress(assertConsistentLibrary(library), DECODING_PROGRESS, 1);
   return { createdAt, library };
 }

@@ -13,7 +13,7 @@ function padNumber(value: string | number): string {
 }
 
 /** Returns `yyyy-mm-dd`, or null if the order of day and month cannot be known. */
-function toIsoDay(dayText: string): string | null {
+function formatIsoDay(dayText: string): string | null {
   const [, leadingYear, month = '', day = ''] = YEAR_FIRST_PATTERN.exec(dayText) ?? [];
   if (leadingYear) return `${leadingYear}-${padNumber(month)}-${padNumber(day)}`;
 
@@ -29,7 +29,7 @@ function toIsoDay(dayText: string): string | null {
 export function parseNumericDate(text: string): number | null {
   const [, dayText = '', clockHour = '0', minutesAndSeconds = ':00', meridiem, zone = ''] =
     DATE_TIME_PATTERN.exec(text.trim()) ?? [];
-  const isoDay = toIsoDay(dayText);
+  const isoDay = formatIsoDay(dayText);
   if (!isoDay) return null;
   const hour = padNumber(getHourOfDay(Number(clockHour), meridiem));
   const time = parseISO(`${isoDay}T${hour}${minutesAndSeconds}${zone.toUpperCase()}`).getTime();

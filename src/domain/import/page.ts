@@ -1,4 +1,4 @@
-import { MAX_PAGE } from '../limits';
+import { isValidPage } from '../limits';
 import { parseLocation } from '../location';
 import type { Clipping } from './types';
 
@@ -8,7 +8,7 @@ const PAGE_LABEL = /^[^\s\-–]{1,20}/;
 export function parsePage(text: string): Clipping['page'] {
   const range = /^\d/.test(text) ? parseLocation(text) : null;
   if (!range) return PAGE_LABEL.exec(text)?.[0] ?? null;
-  return range.start >= 1 && range.start <= MAX_PAGE ? range.start : null;
+  return isValidPage(range.start) ? range.start : null;
 }
 
 export function getPageNumber({ page }: Clipping): number | null {

@@ -12,12 +12,13 @@ import type { ParsedFile } from './types';
 
 type Parser = (text: string) => Task<ParsedFile>;
 
-/** A PDF, a ZIP archive such as an EPUB, or any other file with zero padding, which UTF-16 text lacks. */
-const BINARY_SIGNATURE = /^%PDF|^PK|\0\0/;
+/** A PDF, a ZIP archive such as an EPUB, or a file with zero padding and no UTF-16 byte order mark. */
+const BINARY_SIGNATURE = /^%PDF|^PK|^(?!\xff\xfe|\xfe\xff).*\0\0/s;
 const SIGNATURE_BYTE_COUNT = 128;
 const DECODING_PROGRESS = 0.6;
 
-function selectParser(text: string): Parser {
+function selectParser(rawText: string): Parser {
+  const text = rawText.trimStart();
   if (isKoreaderExport(text)) return parseKoreaderExport;
   if (isKoboAnnotations(text)) return parseKoboAnnotations;
   if (isKindleNotebook(text)) return parseKindleNotebook;
@@ -42,13 +43,13 @@ export function* parseFileBytes(bytes: Uint8Array): Task<ParsedFile> {
     const isBinary = BINARY_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT)));
     throw new ImportError(isBinary ? 'no_clippings' : 'invalid_encoding');
   }
-  return yield* scaleProgress(parseText(text.trim()), DECODING_PROGRESS, 1);
+  return yield* scaleProgress(parseText(text), DECODING_PROGRESS, 1);
 }
 
 /** Like `parseFileBytes`, except that a single Kindle block needs no separator. */
-export function* parsePastedText(pastedText: string): Task<ParsedFile> {
-  assertImportSize(pastedText.length);
-  const text = pastedText.trim();
+export function* parsePastedText(text: string): Task<ParsedFile> {
+  // A character takes at least one byte.
+  assertImportSize(text.length);
   const isKindleText = selectParser(text) === parseKindleClippings;
   return yield* parseText(isKindleText ? `${text}\n${BLOCK_SEPARATOR}` : text);
 }

@@ -24,7 +24,7 @@ export function createBookRecord(identity: BookIdentity, { now, createId }: Chan
 }
 
 /** Adds a book, unless the library has one with the same title and author. */
-export function ensureBook(library: Library, identity: BookIdentity, context: ChangeContext): Library {
+export function addBookIfMissing(library: Library, identity: BookIdentity, context: ChangeContext): Library {
   if (findBookByIdentity(library.books, identity)) return library;
   return { ...library, books: [...library.books, createBookRecord(identity, context)] };
 }

@@ -1,3 +1,4 @@
+import { parseLocation } from '../location';
 import { compareStrings } from '../text';
 import type { Card } from '../types';
 
@@ -6,8 +7,7 @@ const MISSING_NUMBER = Number.MAX_SAFE_INTEGER;
 const MISSING_TIME = '~';
 
 function getLocationStart(location: string | null): number {
-  const digits = location?.match(/\d+/);
-  return digits ? Number(digits[0]) : MISSING_NUMBER;
+  return parseLocation(location ?? '')?.start ?? MISSING_NUMBER;
 }
 
 /** Returns `cards` ordered by the start of the location, then page, progress and date clipped. */

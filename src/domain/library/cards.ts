@@ -66,7 +66,14 @@ export function addCard(library: Library, bookId: string, input: CardInput, cont
     lastReviewedAt: null,
     tagIds: result.labelIds,
     dedupeKey: formatDedupeKey({ bookId, location: fields.location, keyText }),
-    source: { format: 'manual', page: fields.page, notes: [], tagHashes: [] },
+    source: {
+      format: 'manual',
+      kind: 'highlight',
+      page: fields.page,
+      textLength: fields.excerpt.length,
+      notes: [],
+      tagHashes: [],
+    },
     createdAt: context.now,
     updatedAt: context.now,
   };

@@ -1,5 +1,5 @@
 import { updateCards } from '../library/cards';
-import type { CardReference } from '../library/queries';
+import { findCard, type CardReference } from '../library/queries';
 import { applyStatusEvent } from '../library/status';
 import type { Card, ChangeContext, Library } from '../types';
 
@@ -30,5 +30,5 @@ export function revertAnswer(
   if (answer === 'skip') return library;
   const { status, inReviewList, reviewCount, lastReviewedAt } = originalCard;
   const fields = { status, inReviewList, reviewCount, lastReviewedAt };
-  return updateCards(library, [originalCard], () => fields, context);
+  return updateCards(library, [findCard(library, originalCard) ?? originalCard], () => fields, context);
 }

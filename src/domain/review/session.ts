@@ -1,5 +1,4 @@
-import dropWhile from 'lodash/dropWhile';
-import { findCard, getScopeCards, type CardReference } from '../library/queries';
+import { findCard, getAllCards, getScopeCards, type CardReference } from '../library/queries';
 import type { Card, Library, ReviewPool, Scope } from '../types';
 import type { Answer } from './answers';
 import { drawRandomCard, getListQueue, getPoolCards } from './pool';
@@ -19,6 +18,7 @@ export interface ReviewSession {
   /** The current card first. In random mode it is the only one. Empty when the session has ended. */
   queue: CardReference[];
   answeredCards: AnsweredCard[];
+  isFinishedEarly: boolean;
 }
 
 function drawQueue(library: Library, scope: Scope | null, pool: ReviewPool, previousId?: string): Card[] {
@@ -31,7 +31,7 @@ export function startSession(library: Library, options: SessionOptions): ReviewS
     options.mode === 'list'
       ? getListQueue(getScopeCards(library, options.scope))
       : drawQueue(library, options.scope, options.pool);
-  return { options, queue, answeredCards: [] };
+  return { options, queue, answeredCards: [], isFinishedEarly: false };
 }
 
 /** The reader can delete or master a queued card in the editor while a session is open. */
@@ -42,7 +42,10 @@ function isReviewable(library: Library, reference: CardReference): boolean {
 
 function getNextQueue({ options, queue }: ReviewSession, library: Library): CardReference[] {
   if (options.mode === 'random') return drawQueue(library, options.scope, options.pool, queue[0]?.id);
-  return dropWhile(queue.slice(1), (reference) => !isReviewable(library, reference));
+  const remainingQueue = queue.slice(1);
+  if (!remainingQueue[0] || isReviewable(library, remainingQueue[0])) return remainingQueue;
+  const reviewableIds = new Set(getPoolCards(getAllCards(library), 'all_unmastered').map((card) => card.id));
+  return remainingQueue.filter((reference) => reviewableIds.has(reference.id));
 }
 
 /** `library` already holds the answer. */
@@ -59,7 +62,7 @@ export function advanceSession(
 export function rewindSession({ options, queue, answeredCards }: ReviewSession): ReviewSession {
   const lastCards = answeredCards.slice(-1).map(({ card }) => card);
   const rewoundQueue = options.mode === 'list' ? [...lastCards, ...queue] : lastCards;
-  return { options, queue: rewoundQueue, answeredCards: answeredCards.slice(0, -1) };
+  return { options, queue: rewoundQueue, answeredCards: answeredCards.slice(0, -1), isFinishedEarly: false };
 }
 
 /** Moves past the current card if it can no longer be reviewed. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CardInput } from '../../domain/library/cards';
 import {
   hasErrors,
-  toCardInput,
+  parseCardForm,
   validateCardForm,
   type CardForm,
   type FieldErrors,
@@ -51,7 +51,7 @@ export function useCardForm(
       showToast(t('card.checkFields'));
       return false;
     }
-    const isSaved = await saveChange(createChange(toCardInput(values)));
+    const isSaved = await saveChange(createChange(parseCardForm(values)));
     if (isSaved) closeScreen();
     return isSaved;
   });

@@ -59,7 +59,10 @@ export function ExportRecordRow({ record }: { record: ExportRecord }): ReactNode
       <Row
         title={name}
         titleVariant="bodyStrong"
-        subtitle={joinDetails(t('units.cards', { count: record.cardCount }), formatDate(record.at))}
+        subtitle={joinDetails(
+          record.cardCount > 0 && t('units.cards', { count: record.cardCount }),
+          formatDate(record.at),
+        )}
         maxLineCount={2}
       />
     </RowWithActions>

@@ -51,6 +51,7 @@ export function useImportFlow(sharedFile: IncomingFile | undefined): ImportFlow 
       });
       if (nextPreview) setPreview(nextPreview);
     } catch (importError) {
+      setPreview(null);
       setError(describeImportError(importError));
     }
   }

@@ -8,6 +8,7 @@ import { validateLabelName, type FieldError } from '../../domain/validation';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useCloseOverlay } from '../../hooks/useOverlay';
 import { useSaveChange } from '../../hooks/useSaveChange';
+import { useGuardedOverlayClose } from '../../hooks/useUnsavedChangesGuard';
 import { useAppSelector } from '../../store/hooks';
 import { selectLibrary } from '../../store/selectors';
 import type { LibraryChange } from '../../store/write';
@@ -26,6 +27,7 @@ export function LabelNameDialog({ kind, label }: LabelNameDialogProps): ReactNod
   const initialName = label?.name ?? '';
   const [name, setName] = useState(initialName);
   const [error, setError] = useState<FieldError>();
+  const dismiss = useGuardedOverlayClose(name !== initialName);
 
   const applyName: LibraryChange = (library, context) =>
     label ? renameLabel(library, kind, label.id, name) : ensureLabels(library, kind, [name], context).library;
@@ -45,7 +47,7 @@ export function LabelNameDialog({ kind, label }: LabelNameDialogProps): ReactNod
   return (
     <Dialog
       title={label ? t(`labels.${kind}.rename`) : t(`labels.${kind}.new`)}
-      hasTypedText={name !== initialName}
+      onDismiss={dismiss}
       confirmButton={{ label: t('common.save'), isBusy: isSaving, onPress: save }}
     >
       <TextField

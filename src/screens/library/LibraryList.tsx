@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { renderBookRow } from '../../components/books/BookRow';
 import { Chip } from '../../components/controls/Chip';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
@@ -14,6 +14,7 @@ import { selectAuthorSummaries, selectBookSummaries } from '../../store/selector
 import { SPACING } from '../../theme/tokens';
 import { renderAuthorRow } from './AuthorRow';
 
+const MIN_GROUPING_WIDTH = 140;
 const GROUPINGS = ['books', 'authors'] as const;
 type Grouping = (typeof GROUPINGS)[number];
 
@@ -32,6 +33,7 @@ function AuthorList({ sort }: { sort: LibrarySort }): ReactNode {
 export function LibraryList(): ReactNode {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
+  const { fontScale } = useWindowDimensions();
   const [grouping, setGrouping] = useState<Grouping>('books');
   const [sort, setSort] = useState<LibrarySort>('recent');
 
@@ -49,7 +51,7 @@ export function LibraryList(): ReactNode {
   return (
     <>
       <View style={styles.controls}>
-        <View style={styles.grouping}>
+        <View style={[styles.grouping, { flexBasis: MIN_GROUPING_WIDTH * fontScale }]}>
           <SegmentedControl
             label={t('library.groupBy')}
             values={GROUPINGS}

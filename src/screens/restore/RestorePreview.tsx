@@ -9,6 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StackHeader } from '../../components/layout/StackHeader';
 import type { Backup } from '../../domain/backup/format';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { formatDate } from '../../i18n/formatting';
 import { useAppSelector } from '../../store/hooks';
 import { selectLibrary, selectLoadStatus } from '../../store/selectors';
@@ -25,8 +26,7 @@ export function RestorePreview({ fileName, backup }: RestorePreviewProps): React
   const navigation = useNavigation();
   const library = useAppSelector(selectLibrary);
   const hasLibrary = useAppSelector(selectLoadStatus) === 'ready';
-  // Without a library, the navigator replaces this screen by itself once one is restored.
-  const [confirmRestore, isRestoring] = useConfirmedRestore(hasLibrary ? navigation.goBack : undefined);
+  const [confirmRestore, isRestoring] = useConfirmedRestore(useCloseScreen());
 
   return (
     <Screen

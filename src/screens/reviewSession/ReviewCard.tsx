@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/controls/Button';
 import { SwipeView } from '../../components/controls/SwipeView';
@@ -16,11 +16,12 @@ import type { TextVariant } from '../../theme/typography';
 import { CardDetails } from './CardDetails';
 
 const MAX_SHORT_EXCERPT_LENGTH = 60;
-const MAX_MEDIUM_EXCERPT_LENGTH = 240;
+/** At this density the review type fits the card: about 240 characters on a 390 × 844 screen. */
+const SCREEN_AREA_PER_CHARACTER = 1_380;
 
-function getExcerptVariant({ length }: string): TextVariant {
+function getExcerptVariant({ length }: string, screenArea: number): TextVariant {
   if (length <= MAX_SHORT_EXCERPT_LENGTH) return 'shortExcerpt';
-  return length <= MAX_MEDIUM_EXCERPT_LENGTH ? 'reviewExcerpt' : 'editorExcerpt';
+  return length <= screenArea / SCREEN_AREA_PER_CHARACTER ? 'reviewExcerpt' : 'editorExcerpt';
 }
 
 interface ReviewCardProps {
@@ -30,6 +31,7 @@ interface ReviewCardProps {
 
 export function ReviewCard({ card, onAnswer }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [isRevealed, setIsRevealed] = useState(false);
   const isMotionReduced = useReducedMotion();
@@ -58,7 +60,7 @@ export function ReviewCard({ card, onAnswer }: ReviewCardProps): ReactNode {
           <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
             <Pressable accessible={false} onPress={reveal} style={styles.face}>
               <Icon icon={QuoteIcon} color="primary" size={26} />
-              <Text variant={getExcerptVariant(card.excerpt)}>{card.excerpt}</Text>
+              <Text variant={getExcerptVariant(card.excerpt, width * height)}>{card.excerpt}</Text>
             </Pressable>
             {isRevealed && (
               <View

@@ -73,6 +73,6 @@ export function useReviewSession(options: SessionOptions): ReviewSessionControls
     card,
     giveAnswer: (answer) => runStep(() => saveAnswer(answer)),
     undoAnswer: () => runStep(revertLastAnswer),
-    finish: () => setSession({ ...session, queue: [] }),
+    finish: () => setSession({ ...session, isFinishedEarly: true }),
   };
 }

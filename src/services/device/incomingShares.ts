@@ -17,7 +17,7 @@ const AndroidFileSchema = v.object({
 const FileSchema = v.union([AndroidFileSchema, IosFileSchema]);
 const PayloadSchema = v.union([v.object({ files: v.tuple([FileSchema]) }), v.object({ text: v.string() })]);
 
-function toSharedFile(file: v.InferOutput<typeof FileSchema>): SharedFile {
+function describeSharedFile(file: v.InferOutput<typeof FileSchema>): SharedFile {
   // The iOS share extension always copies the file into the app group's container.
   if ('path' in file) return { name: file.fileName, uri: file.path, isCopy: true };
   const cachedUri = findCachedUri(file.fileName, file.filePath);
@@ -32,35 +32,40 @@ async function readShare(nativeValue: unknown): Promise<IncomingShare> {
       typeof nativeValue === 'string' ? JSON.parse(nativeValue) : nativeValue,
     );
     if ('text' in payload) return { type: 'text', text: payload.text };
-    return { type: 'file', file: await receiveSharedFile(toSharedFile(payload.files[0])) };
+    return { type: 'file', file: await receiveSharedFile(describeSharedFile(payload.files[0])) };
   } catch (error) {
     logError('readShare', error);
     return { type: 'unreadable' };
   }
 }
 
-/** The iOS share extension opens the app with a URL that names the shared item. */
-function requestIosShare(url: string | null): void {
-  if (!url?.includes('://dataUrl=')) return;
-  clearInitialURL();
-  ShareIntentModule?.getShareIntent(url);
-}
-
 export const incomingShareService: IncomingShareService = {
   subscribe(listener) {
-    // The native module is null in Expo Go.
-    const shareSubscription = ShareIntentModule?.addListener('onChange', ({ value }) => {
-      void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-      void readShare(value).then(listener);
-    });
-    const urlSubscription = addEventListener('url', ({ url }) => requestIosShare(url));
+    const reportFailure = (): void => listener({ type: 'unreadable' });
 
-    if (Platform.OS === 'android') ShareIntentModule?.getShareIntent('');
+    /** The native module, which is null in Expo Go, answers with an event. */
+    function requestShare(url: string): void {
+      Promise.resolve(ShareIntentModule?.getShareIntent(url)).catch(reportFailure);
+    }
+
+    /** The iOS share extension opens the app with a URL that names the shared item. */
+    function requestIosShare(url: string | null): void {
+      if (!url?.includes('://dataUrl=')) return;
+      clearInitialURL();
+      requestShare(url);
+    }
+
+    const subscriptions = [
+      ShareIntentModule?.addListener('onChange', ({ value }) => {
+        void ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+        void readShare(value).then(listener);
+      }),
+      ShareIntentModule?.addListener('onError', reportFailure),
+      addEventListener('url', ({ url }) => requestIosShare(url)),
+    ];
+    if (Platform.OS === 'android') requestShare('');
     else requestIosShare(getLinkingURL());
 
-    return () => {
-      shareSubscription?.remove();
-      urlSubscription.remove();
-    };
+    return () => subscriptions.forEach((subscription) => subscription?.remove());
   },
 };

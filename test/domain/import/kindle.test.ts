@@ -32,7 +32,7 @@ describe('a file as people save it', () => {
   });
 
   it.each([
-    ['UTF-16 text', Buffer.from(`\ufeff${THREE_BLOCKS}`, 'utf16le'), 'invalid_encoding'],
+    ['UTF-16 text', Buffer.from(`\ufeff(一)${THREE_BLOCKS}`, 'utf16le'), 'invalid_encoding'],
     ['an EPUB', Buffer.from('PK\x03\x04\xff', 'latin1'), 'no_clippings'],
     ['an empty file', Buffer.alloc(0), 'no_clippings'],
     ['nothing but separators', Buffer.from('==========\n'.repeat(50)), 'no_clippings'],
@@ -93,6 +93,8 @@ describe('a date', () => {
   it.each([
     ['Added on Monday, August 1, 2016 12:36:51 AM', '2016-08-01T00:36:51'],
     ['Added on Monday, August 1, 2016 12:36:51 PM', '2016-08-01T12:36:51'],
+    ['Added on Monday, August 1, 2016 9:05PM', '2016-08-01T21:05:00'],
+    ['作成日: 2021年8月3日火曜日 午後9:05:09', '2021-08-03T21:05:09'],
     ['Added on Monday, 3 December 12 21:33:43 GMT+00:59', '2012-12-03T21:33:43'],
     ['Hinzugefügt am Sonntag, 27. Oktober 2013 um 11:18:21 Uhr', '2013-10-27T11:18:21'],
     ["Añadido el lunes 31 de julio de 2017 22H46' GMT", '2017-07-31T22:46:00'],

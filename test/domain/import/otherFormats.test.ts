@@ -41,6 +41,20 @@ describe('Readwise CSV', () => {
     });
   });
 
+  it('reads a tab-separated file whose first column is blank', () => {
+    expect(parseContent(`,${HEADER}\n,${ROW}`.replaceAll(',', '\t')).books).toEqual(parseContent(CSV).books);
+  });
+
+  it('keeps the tags of a repeated row', () => {
+    expect(importText(CSV + ROW.replace(',time,', ',craft,')).cards[0].tagIds).toHaveLength(2);
+  });
+
+  it('attaches a note whose text equals another highlight', () => {
+    const text = `${HEADER}\nStoicism,Book,,,,,,\nBear and forbear.,Book,,stoicism,,,,`;
+
+    expect(importText(text).cards).toMatchObject([{ comment: '' }, { comment: 'stoicism' }]);
+  });
+
   it('reports a row with an unclosed quote', () => {
     expect(parseContent(`${CSV}"Cut off,Book`).unparsedBlocks).toEqual([
       { reason: 'not_a_clipping', rawText: '"Cut off,Book' },

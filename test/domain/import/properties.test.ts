@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { parseBackup } from '../../../src/domain/backup/parseBackup';
 import {
   deleteBook,
-  ensureBook,
+  addBookIfMissing,
   mergeBooks,
   renameBook,
   setBookTopics,
@@ -53,7 +53,7 @@ const EDITS: Edit[] = [
   (library, card, otherBook, context) => mergeBooks(library, card.bookId, otherBook.id, context),
   (library, card, _book, context) =>
     renameBook(library, card.bookId, { title: context.createId(), author: '' }, context),
-  (library, _card, _book, context) => ensureBook(library, { title: 'Almanac', author: '' }, context),
+  (library, _card, _book, context) => addBookIfMissing(library, { title: 'Almanac', author: '' }, context),
   (library, card, _book, context) =>
     editCard(library, card, buildCardInput({ excerpt: 'Rewritten', page: 3, tagNames: ['mine'] }), context),
   (library, card, book, context) =>

@@ -50,6 +50,51 @@ it('does not append a note again to a highlight that was added later', () => {
   ]);
 });
 
+it('does not append a page’s note again to a later highlight on that page', () => {
+  const firstFile =
+    buildBlock({ label: 'Highlight on page 5', time: '10:00:00' }) +
+    buildBlock({ label: 'Note on page 5', text: 'My note' });
+  const grownFile = firstFile + buildBlock({ label: 'Highlight on page 5', text: 'A later passage' });
+
+  expect(importText(grownFile, importText(firstFile).library).summary.attachedNoteCount).toBe(0);
+});
+
+describe('a later version in a grown file', () => {
+  const RESIZED_TEXT = `${card.excerpt} So do we.`;
+  const RESIZED_FILE = FILE + buildBlock({ label: 'Highlight on Location 10-13', text: RESIZED_TEXT });
+
+  it('updates an unedited card', () => {
+    expect(importText(RESIZED_FILE, library).cards).toMatchObject([
+      { id: card.id, excerpt: RESIZED_TEXT, location: '10-13', comment: 'My note' },
+    ]);
+  });
+
+  it('is added beside a card whose excerpt the reader edited', () => {
+    const edited = editCard(library, card, buildCardInput({ excerpt: 'Rewritten', location: '5' }), context);
+
+    expect(importText(RESIZED_FILE, edited).cards).toMatchObject([
+      { excerpt: 'Rewritten' },
+      { excerpt: RESIZED_TEXT },
+    ]);
+  });
+
+  it('updates a card that differs only after its first 200 characters', () => {
+    const [draft, final] = ['', ' The end.'].map((ending) =>
+      buildBlock({ label: 'Note on Location 90', text: 'a'.repeat(250) + ending }),
+    );
+
+    expect(importText(draft + final, importText(draft).library).cards).toMatchObject([
+      { excerpt: expect.stringMatching(/The end.$/) },
+    ]);
+  });
+
+  it('replaces the draft of a note in the comment', () => {
+    const grownFile = FILE + buildBlock({ label: 'Note on Location 12', text: 'My note, revised' });
+
+    expect(importText(grownFile, library).cards).toMatchObject([{ comment: 'My note, revised' }]);
+  });
+});
+
 it('does not attach a note that is already a card', () => {
   expect(importText(FILE, importText(NOTE).library).summary).toMatchObject({
     addedCount: 1,

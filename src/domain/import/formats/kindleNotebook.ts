@@ -20,7 +20,7 @@ interface Field {
   text: string;
 }
 
-interface Entry {
+interface NotebookEntry {
   heading: string;
   text: string;
 }
@@ -52,7 +52,7 @@ function* readFields(html: string): Task<Field[]> {
   return fields;
 }
 
-function getEntries(fields: Field[]): Entry[] {
+function getEntries(fields: Field[]): NotebookEntry[] {
   return fields.flatMap((field, index) => {
     if (field.className !== 'noteHeading') return [];
     const nextField = fields[index + 1];
@@ -97,7 +97,7 @@ export function* parseKindleNotebook(html: string): Task<ParsedFile> {
   const parseLabel = createLabelParser();
   let previousHighlight: Clipping | null = null;
 
-  function addEntry({ heading, text }: Entry): void {
+  function addEntry({ heading, text }: NotebookEntry): void {
     const rawText = `${heading}\n${text.trim()}`;
     const label = parseLabel(getLabelText(heading));
     if (!label) return collector.addUnparsedBlock('not_a_clipping', rawText);

@@ -16,7 +16,7 @@ function createAnnotation(): Annotation {
   return { text: '', note: '', date: '', progress: NaN };
 }
 
-function toHighlight({ text, date, progress }: Annotation): Clipping {
+function createHighlight({ text, date, progress }: Annotation): Clipping {
   const time = parseNumericDate(date);
   const highlight: Clipping = { kind: 'highlight', text, location: null, page: null, time };
   return Number.isFinite(progress) ? { ...highlight, progress } : highlight;
@@ -53,7 +53,7 @@ export function* parseKoboAnnotations(xml: string): Task<ParsedFile> {
 
     const book = collector.getBook({ title, author: authors.join(', ') });
     const rawText = [title, annotation.date, annotation.text, annotation.note].join('\n').trim();
-    collector.addHighlightWithNote(book, toHighlight(annotation), annotation.note, rawText);
+    collector.addHighlightWithNote(book, createHighlight(annotation), annotation.note, rawText);
   }
 
   yield* streamMarkup(

@@ -45,7 +45,7 @@ export function isKoreaderExport(text: string): boolean {
 }
 
 export function* parseKoreaderExport(json: string): Task<ParsedFile> {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), FileSchema), json);
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), FileSchema), json.trim());
   if (!result.success) throw new ImportError('damaged_file');
 
   const collector = new ClippingCollector();

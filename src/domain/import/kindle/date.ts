@@ -5,7 +5,7 @@ import { parseDay } from './day';
 
 // The time is `21:05:09`, `9:05 PM`, `9:05:09 p. m.`, `21h05min09s` or `22H46'`. A zone after it is not real.
 const HOUR_PATTERN = /\d\d?[:hH](?=\d)/;
-const AFTER_HOUR_PATTERN = /^(\d\d)(?:(?::|min)(\d\d))?(?:\s([aApP])\.?\s?[mM])?/;
+const AFTER_HOUR_PATTERN = /^(\d\d)(?:(?::|min)(\d\d))?(?:\s?([aApP])\.?\s?[mM])?/;
 
 interface TimeInHour {
   milliseconds: number;
@@ -22,15 +22,15 @@ function parseTimeInHour(text: string): TimeInHour | null {
     : null;
 }
 
-/** Chinese writes the meridiem before the hour. */
-function findChineseMeridiem(text: string): string | undefined {
-  if (text.includes('上午')) return 'a';
-  return text.includes('下午') ? 'p' : undefined;
+/** Chinese and Japanese write the meridiem before the hour. */
+function findLeadingMeridiem(text: string): string | undefined {
+  if (/上午|午前/.test(text)) return 'a';
+  return /下午|午後/.test(text) ? 'p' : undefined;
 }
 
 function parseHourStart(dayText: string, clockHour: number, meridiem: string | undefined): number | null {
   const date = parseDay(dayText);
-  const hour = getHourOfDay(clockHour, meridiem ?? findChineseMeridiem(dayText));
+  const hour = getHourOfDay(clockHour, meridiem ?? findLeadingMeridiem(dayText));
   return date && hour < 24 ? new Date(date.year, date.monthIndex, date.day, hour).getTime() : null;
 }
 

@@ -72,6 +72,7 @@ export function createLabelParser(): (label: string) => KindleLabel | null {
     const suffix = label.slice(locationIndex);
     // Chinese and Japanese name the kind after the location.
     const kind = prefix.kind ?? findKind(suffix);
-    return kind && { kind, page: prefix.page, location: parseLocation(suffix) };
+    const page = prefix.page ?? (suffix.includes('|') ? findPage(suffix) : null);
+    return kind && { kind, page, location: parseLocation(suffix) };
   };
 }

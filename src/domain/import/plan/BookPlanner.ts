@@ -3,9 +3,16 @@ import { formatLocation } from '../../location';
 import { normalizeText } from '../../text';
 import type { Card, ChangeContext, SourceFormat, Tombstone } from '../../types';
 import { getPageNumber } from '../page';
+import { DuplicateIndex, type CardFingerprint } from './DuplicateIndex';
 import type { Entry } from './entry';
-import { addImportedTag, appendImportedNote, createImportedCard, getNoteFingerprint } from './importedCard';
-import { KnownCardIndex, type KnownCard } from './KnownCardIndex';
+import {
+  addImportedTag,
+  appendImportedNote,
+  createImportedCard,
+  getNoteFingerprint,
+  isUneditedImport,
+  replacePassage,
+} from './importedCard';
 import { ZERO_COUNTS, type ImportCounts, type ImportOptions } from './types';
 
 export interface PlanningContext extends ChangeContext, ImportOptions {
@@ -21,29 +28,33 @@ export class BookPlanner {
   readonly restoredTombstones: Tombstone[] = [];
 
   private readonly storedCardsById = new Map<string, Card>();
-  private readonly knownCards = new KnownCardIndex();
+  private readonly duplicateIndex: DuplicateIndex;
   private readonly bookId: string;
   private readonly context: PlanningContext;
 
   constructor(bookId: string, context: PlanningContext) {
+    this.duplicateIndex = new DuplicateIndex(context.format);
     this.bookId = bookId;
     this.context = context;
   }
 
   addStoredCard(card: Card): void {
     this.storedCardsById.set(card.id, card);
-    this.knownCards.addCard(card);
+    this.duplicateIndex.addCard(card);
   }
 
   addTombstone(tombstone: Tombstone): void {
-    this.knownCards.addTombstone(tombstone);
-    if (!this.context.shouldRestoreDeleted) this.knownCards.addNotes(tombstone.source);
+    this.duplicateIndex.addTombstone(tombstone);
+    if (!this.context.shouldRestoreDeleted) this.duplicateIndex.addNotes(tombstone.source);
   }
 
   planEntry(entry: Entry): void {
-    const matches = this.knownCards.findMatches(entry, this.context.format);
+    const matches = this.duplicateIndex.findMatches(entry);
     const card = this.findCard(matches);
-    if (card) {
+    const outdatedCard = this.findOutdatedCard(entry);
+    if (outdatedCard && (matches.length === 0 || outdatedCard === card)) {
+      this.planTagsAndNotes(entry, this.upgradeCard(outdatedCard, entry), []);
+    } else if (card) {
       this.counts.duplicateCount += 1;
       this.planTagsAndNotes(entry, card, matches);
     } else if (matches.length === 0 || this.context.shouldRestoreDeleted) {
@@ -54,21 +65,40 @@ export class BookPlanner {
   }
 
   /** Gives `originalCard` each tag and note of `entry` that neither it nor any of `matches` has had before. */
-  private planTagsAndNotes(entry: Entry, originalCard: Card, matches: KnownCard[]): void {
+  private planTagsAndNotes(entry: Entry, originalCard: Card, matches: CardFingerprint[]): void {
     let card = originalCard;
-    for (const name of entry.clipping.tags ?? []) card = this.planTag(name, card, matches);
+    const tagNames = [entry, ...entry.supersededEntries].flatMap(({ clipping }) => clipping.tags ?? []);
+    for (const name of tagNames) card = this.planTag(name, card, matches);
     for (const note of entry.notes) card = this.planNote(note, card, matches);
   }
 
-  private findCard(matches: KnownCard[]): Card | undefined {
+  private findCard(matches: CardFingerprint[]): Card | undefined {
     const cardId = matches.find((match) => match.cardId)?.cardId;
     return cardId ? (this.changedCardsById.get(cardId) ?? this.storedCardsById.get(cardId)) : undefined;
   }
 
-  private addCard(entry: Entry, matches: KnownCard[]): Card {
+  /** Finds the card that an earlier import made from an earlier version of `entry`, if it is unedited. */
+  private findOutdatedCard(entry: Entry): Card | undefined {
+    for (const version of entry.supersededEntries) {
+      if (version.normalizedText === entry.normalizedText) continue;
+      const card = this.findCard(this.duplicateIndex.findMatches(version));
+      if (card && isUneditedImport(card, version)) return card;
+    }
+    return undefined;
+  }
+
+  private upgradeCard(outdatedCard: Card, entry: Entry): Card {
+    const laterVersion = createImportedCard(entry, this.bookId, this.context.format, this.context);
+    const card = this.updateCard(replacePassage(outdatedCard, laterVersion));
+    this.duplicateIndex.addCard(card);
+    this.counts.mergedVersionCount += 1;
+    return card;
+  }
+
+  private addCard(entry: Entry, matches: CardFingerprint[]): Card {
     const card = createImportedCard(entry, this.bookId, this.context.format, this.context);
     this.changedCardsById.set(card.id, card);
-    this.knownCards.addCard(card);
+    this.duplicateIndex.addCard(card);
     for (const { tombstone } of matches) if (tombstone) this.restoredTombstones.push(tombstone);
     this.counts.addedCount += 1;
     return card;
@@ -80,18 +110,18 @@ export class BookPlanner {
     return updatedCard;
   }
 
-  private planTag(name: string, card: Card, matches: KnownCard[]): Card {
+  private planTag(name: string, card: Card, matches: CardFingerprint[]): Card {
     const tagHash = hashText(normalizeText(name));
     if ([card, ...matches].some(({ source }) => source.tagHashes.includes(tagHash))) return card;
     return this.updateCard(addImportedTag(card, this.context.getTagId(name), tagHash));
   }
 
-  private planNote(note: Entry, card: Card, matches: KnownCard[]): Card {
+  private planNote(note: Entry, card: Card, matches: CardFingerprint[]): Card {
     if (this.wasAttached(note, card, matches)) {
       this.counts.duplicateCount += 1;
       return card;
     }
-    const annotatedCard = this.wasOwnCard(note) ? null : appendImportedNote(card, note);
+    const annotatedCard = this.wasImportedAsCard(note) ? null : appendImportedNote(card, note);
     if (!annotatedCard) {
       this.planEntry(note);
       return card;
@@ -100,21 +130,23 @@ export class BookPlanner {
     return this.updateCard(annotatedCard);
   }
 
-  private wasAttached(note: Entry, card: Card, matches: KnownCard[]): boolean {
+  private wasAttached(note: Entry, card: Card, matches: CardFingerprint[]): boolean {
     const fingerprint = getNoteFingerprint(note);
     // As a file grows, a new highlight can become the best target for a note that has joined another.
-    if (!note.clipping.parent && this.knownCards.hasNote(fingerprint)) return true;
+    if (!note.clipping.parent && this.duplicateIndex.hasNote(fingerprint)) return true;
     return [card, ...matches].some(({ source }) =>
       source.notes.some(({ textHash }) => textHash === fingerprint.textHash),
     );
   }
 
   /** Whether an earlier import stored `note` as a card, because it had no highlight or did not fit. */
-  private wasOwnCard(note: Entry): boolean {
+  private wasImportedAsCard(note: Entry): boolean {
     const location = formatLocation(note.clipping.location);
     const page = getPageNumber(note.clipping);
-    return this.knownCards
-      .findMatches(note, this.context.format)
-      .some((match) => match.location === location && match.source.page === page);
+    return this.duplicateIndex
+      .findMatches(note)
+      .some(
+        (match) => match.source.kind === 'note' && match.location === location && match.source.page === page,
+      );
   }
 }

@@ -43,7 +43,7 @@ export class PositionIndex {
       for (const entry of this.buckets.get(key)?.slice(-MAX_ENTRIES_PER_BUCKET) ?? []) {
         const entryLocation = entry.clipping.location;
         const isAtPosition = !location || !entryLocation || areOverlapping(location, entryLocation);
-        if (isAtPosition && !entry.replacement) entries.push(entry);
+        if (isAtPosition && !entry.laterVersion) entries.push(entry);
       }
     }
     return entries;

@@ -2,7 +2,7 @@
 import { scaleProgress, visitItems, type Task } from '../../task';
 import { normalizeText } from '../../text';
 import type { Clipping } from '../types';
-import { resolveEntry, type Entry } from './entry';
+import { findKeptEntry, type Entry } from './entry';
 import { selectNoteTarget } from './noteTarget';
 import { PositionIndex } from './PositionIndex';
 import { isLaterVersion } from './versions';
@@ -37,29 +37,32 @@ export function* consolidateBook(
       clipping,
       index: entriesByClipping.size,
       normalizedText: normalizeText(clipping.text),
-      replacement: null,
+      original: null,
+      laterVersion: null,
+      supersededEntries: [],
       notes: [],
     };
     entriesByClipping.set(clipping, entry);
 
     for (const earlier of positionIndex.findEntries(clipping)) {
-      if (isRepeat(earlier, entry)) entry.replacement = earlier;
-      else if (shouldMergeVersions && isLaterVersion(earlier, entry)) earlier.replacement = entry;
+      if (isRepeat(earlier, entry)) entry.original = earlier;
+      else if (shouldMergeVersions && isLaterVersion(earlier, entry)) earlier.laterVersion = entry;
     }
-    if (!entry.replacement) positionIndex.addEntry(entry);
+    if (!entry.original) positionIndex.addEntry(entry);
   }
 
   function findHighlight(note: Entry): Entry | undefined {
     const { parent } = note.clipping;
     if (!parent) return selectNoteTarget(note, positionIndex.findEntries(note.clipping));
     const parentEntry = entriesByClipping.get(parent);
-    return parentEntry && resolveEntry(parentEntry);
+    return parentEntry && findKeptEntry(parentEntry);
   }
 
   function assignEntry(entry: Entry): void {
-    if (entry.replacement) {
-      const isRepeatOfKeptEntry = entry.replacement.index < entry.index && !entry.replacement.replacement;
-      result[isRepeatOfKeptEntry ? 'repeatCount' : 'mergedVersionCount'] += 1;
+    const keptEntry = findKeptEntry(entry);
+    if (keptEntry !== entry) {
+      keptEntry.supersededEntries.push(entry);
+      result[entry.original === keptEntry ? 'repeatCount' : 'mergedVersionCount'] += 1;
       return;
     }
     const highlight = entry.clipping.kind === 'note' ? findHighlight(entry) : undefined;

@@ -1,20 +1,27 @@
 import type { Clipping } from '../types';
 
-/** A clipping on its way through planning. */
+/** A clipping with the links to other clippings that planning adds. */
 export interface Entry {
   clipping: Clipping;
-  /** Position among the book's clippings in the file. */
+  /** Index among the book's clippings in the file. */
   index: number;
   normalizedText: string;
-  /** The later version that replaces this entry, or the earlier entry that it repeats. */
-  replacement: Entry | null;
-  /** For a highlight, the notes that join it. */
+  /** The earlier entry of which this one is an identical repeat. */
+  original: Entry | null;
+  /** The later entry that replaces this one. */
+  laterVersion: Entry | null;
+  /** For a kept entry, its repeats and earlier versions. */
+  supersededEntries: Entry[];
+  /** For a kept highlight, the notes that join it. */
   notes: Entry[];
 }
 
-/** Follows `replacement` to the entry that stands in for `entry`. */
-export function resolveEntry(entry: Entry): Entry {
-  let current = entry;
-  while (current.replacement) current = current.replacement;
+/** Follows `original` and `laterVersion` to the entry that is kept, which can be `entry` itself. */
+export function findKeptEntry(entry: Entry): Entry {
+  const earlierVersions: Entry[] = [];
+  let current = entry.original ?? entry;
+  for (; current.laterVersion; current = current.laterVersion) earlierVersions.push(current);
+  // Path compression keeps a long chain of versions linear.
+  for (const version of earlierVersions) version.laterVersion = current;
   return current;
 }

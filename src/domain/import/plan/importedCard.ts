@@ -1,4 +1,5 @@
 // How a clipping, its notes and its tags become card fields.
+import difference from 'lodash/difference';
 import union from 'lodash/union';
 import { hashText } from '../../hash';
 import { formatDedupeKey, getKeyText } from '../../library/dedupeKey';
@@ -14,16 +15,17 @@ export function createImportedCard(
   format: SourceFormat,
   { now, createId }: ChangeContext,
 ): Card {
+  const { kind, text, time } = clipping;
   const location = formatLocation(clipping.location);
   const page = getPageNumber(clipping);
   const card: Card = {
     id: createId(),
     bookId,
-    kind: clipping.kind,
-    excerpt: clipping.text,
+    kind,
+    excerpt: text,
     location,
     page,
-    clippedAt: clipping.time === null ? null : new Date(clipping.time).toISOString(),
+    clippedAt: time === null ? null : new Date(time).toISOString(),
     comment: '',
     citationNote: typeof clipping.page === 'string' ? `Page ${clipping.page}` : '',
     status: 'new',
@@ -32,7 +34,7 @@ export function createImportedCard(
     lastReviewedAt: null,
     tagIds: [],
     dedupeKey: formatDedupeKey({ bookId, location, keyText: getKeyText(normalizedText) }),
-    source: { format, page, notes: [], tagHashes: [] },
+    source: { format, kind, page, textLength: text.length, notes: [], tagHashes: [] },
     createdAt: now,
     updatedAt: now,
   };
@@ -40,13 +42,38 @@ export function createImportedCard(
   return card;
 }
 
-export function getNoteFingerprint({ clipping, normalizedText }: Entry): NoteFingerprint {
-  return { textHash: hashText(normalizedText), location: formatLocation(clipping.location) };
+/** Whether `card` was imported from `entry` and still has its text and location. */
+export function isUneditedImport(card: Card, { clipping }: Entry): boolean {
+  return (
+    card.excerpt === clipping.text &&
+    card.source.textLength === clipping.text.length &&
+    card.location === formatLocation(clipping.location)
+  );
 }
 
-/** Returns null if the comment would exceed MAX_COMMENT_LENGTH. */
+/** Gives `card` the passage of `laterVersion`, and keeps everything that the reader added. */
+export function replacePassage(card: Card, laterVersion: Card): Card {
+  const { excerpt, location, clippedAt, dedupeKey } = laterVersion;
+  return {
+    ...card,
+    excerpt,
+    location,
+    clippedAt,
+    dedupeKey,
+    source: { ...card.source, textLength: excerpt.length },
+  };
+}
+
+export function getNoteFingerprint({ clipping: { location, page }, normalizedText }: Entry): NoteFingerprint {
+  const pagePosition = page === null ? null : `page ${page}`;
+  return { textHash: hashText(normalizedText), position: formatLocation(location) ?? pagePosition };
+}
+
+/** Removes unedited drafts of `note` from the comment. Returns null if the result exceeds MAX_COMMENT_LENGTH. */
 export function appendImportedNote(card: Card, note: Entry): Card | null {
-  const comment = card.comment === '' ? note.clipping.text : `${card.comment}\n\n${note.clipping.text}`;
+  const draftTexts = note.supersededEntries.map((draft) => draft.clipping.text);
+  const paragraphs = card.comment === '' ? [] : difference(card.comment.split('\n\n'), draftTexts);
+  const comment = [...paragraphs, note.clipping.text].join('\n\n');
   if (comment.length > MAX_COMMENT_LENGTH) return null;
   const notes = [...card.source.notes, getNoteFingerprint(note)];
   return { ...card, comment, source: { ...card.source, notes } };

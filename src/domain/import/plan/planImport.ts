@@ -40,7 +40,7 @@ function* planBook(
   return { key, book, isNewBook, counts, changedCards: [...changedCardsById.values()], restoredTombstones };
 }
 
-/** Works out what importing `parsedFile` would change in `library`, without changing it. */
+/** Computes what importing `parsedFile` would change in `library`, without changing it. */
 export function* planImport(
   library: Library,
   parsedFile: ParsedFile,
