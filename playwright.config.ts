@@ -5,7 +5,8 @@ const PORT = 8082;
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 240_000,
+  // The first page load waits for Metro to bundle the app.
+  timeout: 600_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,
   reporter: 'list',

@@ -12,9 +12,9 @@ import { SectionItem } from '../components/layout/Section';
 import { TabHeader } from '../components/layout/TabHeader';
 import { LABEL_ICONS } from '../components/pickers/options';
 import type { LabelKind } from '../domain/types';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useOpenOverlay } from '../hooks/useOverlay';
 import { formatNumber } from '../i18n/formatting';
-import { useAppSelector } from '../store/hooks';
 import { selectLabelUsage, selectTags, selectTopics } from '../store/selectors';
 import { SPACING } from '../theme/tokens';
 import { LabelNameDialog } from './labels/LabelNameDialog';
@@ -26,8 +26,8 @@ export function LabelsScreen(): ReactNode {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
   const [kind, setKind] = useState<LabelKind>('tags');
-  const labels = useAppSelector((state) => selectLabelUsage(state, kind));
-  const labelsByKind = { tags: useAppSelector(selectTags), topics: useAppSelector(selectTopics) };
+  const labels = useFocusedSelector((state) => selectLabelUsage(state, kind));
+  const labelsByKind = { tags: useFocusedSelector(selectTags), topics: useFocusedSelector(selectTopics) };
   const createLabel = (): Promise<void> => openOverlay(<LabelNameDialog kind={kind} />);
 
   return (

@@ -8,8 +8,8 @@ import { ScrollBody } from '../components/layout/ScrollBody';
 import { TabHeader } from '../components/layout/TabHeader';
 import { countCards, countScopeStatuses, getScopeName } from '../domain/library/queries';
 import type { Scope } from '../domain/types';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useOpenOverlay } from '../hooks/useOverlay';
-import { useAppSelector } from '../store/hooks';
 import { selectLibrary } from '../store/selectors';
 import { ListModePanel } from './review/ListModePanel';
 import { NothingToReview } from './review/NothingToReview';
@@ -20,7 +20,7 @@ import { ScopePicker } from './review/ScopePicker';
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
-  const library = useAppSelector(selectLibrary);
+  const library = useFocusedSelector(selectLibrary);
   const [pickedScope, setPickedScope] = useState<Scope | null>(null);
   const scopeName = pickedScope && getScopeName(library, pickedScope);
   const scope = scopeName ? pickedScope : null;

@@ -4,27 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { CardListScreen } from '../components/cards/CardListScreen';
 import { useCardSelection } from '../components/cards/useCardSelection';
 import { Button } from '../components/controls/Button';
-import { SearchField } from '../components/controls/SearchField';
 import { TextButton } from '../components/controls/TextButton';
 import { EmptyState } from '../components/display/EmptyState';
 import { Text } from '../components/display/Text';
 import { SearchIcon, SearchXIcon } from '../components/icons';
 import { hasFilters, type SearchFilters } from '../domain/search/filters';
 import { parseQuery } from '../domain/search/query';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import type { TabScreenProps } from '../navigation/types';
 import { SIZE, SPACING } from '../theme/tokens';
 import { FilterChips } from './search/FilterChips';
+import { QueryField } from './search/QueryField';
 import { useSearchResults } from './search/useSearchResults';
-
-const QUERY_DELAY_MS = 150;
 
 export function SearchScreen({ route }: TabScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({});
-  const debouncedQuery = useDebouncedValue(query, QUERY_DELAY_MS);
-  const terms = useMemo(() => parseQuery(debouncedQuery), [debouncedQuery]);
+  const terms = useMemo(() => parseQuery(query), [query]);
   const cards = useSearchResults(terms, filters);
   const selection = useCardSelection();
   const focusRequestId = route.params?.focusRequestId;
@@ -35,15 +31,14 @@ export function SearchScreen({ route }: TabScreenProps<'Search'>): ReactNode {
       cards={cards ?? []}
       terms={terms}
       selection={selection}
-      listKey={debouncedQuery + JSON.stringify(filters)}
+      listKey={query + JSON.stringify(filters)}
       header={
         <View style={styles.header}>
-          <SearchField
+          <QueryField
             key={focusRequestId}
             autoFocus={focusRequestId !== undefined}
-            label={t('search.placeholder')}
-            value={query}
-            onChangeText={setQuery}
+            initialQuery={query}
+            onChangeQuery={setQuery}
           />
           <FilterChips filters={filters} onChange={setFilters} />
         </View>

@@ -45,6 +45,22 @@ export function CardListScreen({
     [navigation],
   );
 
+  const renderCard = useCallback(
+    ({ item: card }: { item: Card }) => (
+      <CardRow
+        card={card}
+        terms={terms}
+        showsBook={showsBook}
+        isSelecting={selectedIds !== null}
+        isSelected={selectedIds?.has(card.id) ?? false}
+        onOpen={openCard}
+        onToggleSelected={toggleCard}
+        onToggleListed={toggleListed}
+      />
+    ),
+    [openCard, selectedIds, showsBook, terms, toggleCard, toggleListed],
+  );
+
   function getSelectionFrame(ids: ReadonlySet<string>): Omit<ScreenProps, 'children'> {
     const selectedCards = cards.filter((card) => ids.has(card.id));
     const areAllSelected = selectedCards.length === cards.length;
@@ -68,18 +84,7 @@ export function CardListScreen({
         data={cards}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyState}
-        renderItem={({ item: card }) => (
-          <CardRow
-            card={card}
-            terms={terms}
-            showsBook={showsBook}
-            isSelecting={selectedIds !== null}
-            isSelected={selectedIds?.has(card.id) ?? false}
-            onOpen={openCard}
-            onToggleSelected={toggleCard}
-            onToggleListed={toggleListed}
-          />
-        )}
+        renderItem={renderCard}
       />
     </Screen>
   );

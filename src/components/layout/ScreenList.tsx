@@ -6,8 +6,8 @@ import { LIST_PADDING } from '../../theme/tokens';
 export function ScreenList<Item>(props: FlatListProps<Item>): ReactNode {
   return (
     <FlatList
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
+      initialNumToRender={6}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -8,8 +8,8 @@ import { ArrowUpDownIcon } from '../../components/icons';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { OptionSheet } from '../../components/pickers/OptionSheet';
 import { LIBRARY_SORTS, sortSummaries, type LibrarySort } from '../../domain/library/summaries';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useOpenOverlay } from '../../hooks/useOverlay';
-import { useAppSelector } from '../../store/hooks';
 import { selectAuthorSummaries, selectBookSummaries } from '../../store/selectors';
 import { SPACING } from '../../theme/tokens';
 import { renderAuthorRow } from './AuthorRow';
@@ -19,13 +19,13 @@ const GROUPINGS = ['books', 'authors'] as const;
 type Grouping = (typeof GROUPINGS)[number];
 
 function BookList({ sort }: { sort: LibrarySort }): ReactNode {
-  const summaries = useAppSelector(selectBookSummaries);
+  const summaries = useFocusedSelector(selectBookSummaries);
   const sortedSummaries = useMemo(() => sortSummaries(summaries, sort), [sort, summaries]);
   return <ScreenList data={sortedSummaries} renderItem={renderBookRow} />;
 }
 
 function AuthorList({ sort }: { sort: LibrarySort }): ReactNode {
-  const summaries = useAppSelector(selectAuthorSummaries);
+  const summaries = useFocusedSelector(selectAuthorSummaries);
   const sortedSummaries = useMemo(() => sortSummaries(summaries, sort), [sort, summaries]);
   return <ScreenList data={sortedSummaries} renderItem={renderAuthorRow} />;
 }
