@@ -1,26 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardListScreen } from '../components/cards/CardListScreen';
-import { RecallButton } from '../components/cards/RecallButton';
+import { ScopeHeader } from '../components/cards/ScopeHeader';
 import { useCardSelection } from '../components/cards/useCardSelection';
 import { FloatingButton } from '../components/controls/FloatingButton';
-import { IconButton } from '../components/controls/IconButton';
 import { EmptyState } from '../components/display/EmptyState';
-import {
-  EllipsisVerticalIcon,
-  LayersIcon,
-  ListChecksIcon,
-  MergeIcon,
-  PencilIcon,
-  PlusIcon,
-  ShareIcon,
-  TrashIcon,
-} from '../components/icons';
-import { StackHeader } from '../components/layout/StackHeader';
+import { LayersIcon, ListChecksIcon, MergeIcon, PencilIcon, PlusIcon, TrashIcon } from '../components/icons';
 import { MenuItem, MenuSheet } from '../components/overlays/MenuSheet';
 import { getBookCards } from '../domain/library/queries';
 import type { CardStatus, Scope } from '../domain/types';
-import { useOpenOverlay } from '../hooks/useOverlay';
 import { useScreenRecord } from '../hooks/useScreenRecord';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppSelector } from '../store/hooks';
@@ -32,7 +20,6 @@ import { useBookActions } from './book/useBookActions';
 export function BookScreen({ route, navigation }: StackScreenProps<'Book'>): ReactNode {
   const { t } = useTranslation();
   const { bookId } = route.params;
-  const openOverlay = useOpenOverlay();
   const book = useScreenRecord(useAppSelector((state) => selectBook(state, bookId)));
   const cards = useAppSelector((state) => getBookCards(selectLibrary(state), bookId));
   const selection = useCardSelection();
@@ -60,21 +47,7 @@ export function BookScreen({ route, navigation }: StackScreenProps<'Book'>): Rea
     <CardListScreen
       cards={visibleCards}
       selection={selection}
-      header={
-        <StackHeader>
-          {cards.length > 0 && <RecallButton scope={scope} />}
-          <IconButton
-            icon={ShareIcon}
-            label={t('book.export')}
-            onPress={() => navigation.navigate('Export', { scope })}
-          />
-          <IconButton
-            icon={EllipsisVerticalIcon}
-            label={t('common.more')}
-            onPress={() => openOverlay(menu)}
-          />
-        </StackHeader>
-      }
+      header={<ScopeHeader scope={scope} hasCards={cards.length > 0} menu={menu} />}
       floatingButton={
         <FloatingButton
           icon={PlusIcon}

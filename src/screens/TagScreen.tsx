@@ -1,16 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardListScreen } from '../components/cards/CardListScreen';
-import { RecallButton } from '../components/cards/RecallButton';
+import { ScopeHeader } from '../components/cards/ScopeHeader';
 import { useCardSelection } from '../components/cards/useCardSelection';
-import { IconButton } from '../components/controls/IconButton';
 import { EmptyState } from '../components/display/EmptyState';
-import { EllipsisVerticalIcon, ListChecksIcon, ShareIcon } from '../components/icons';
-import { StackHeader } from '../components/layout/StackHeader';
+import { ListChecksIcon } from '../components/icons';
 import { MenuItem } from '../components/overlays/MenuSheet';
 import { getScopeCards } from '../domain/library/queries';
 import type { Scope } from '../domain/types';
-import { useOpenOverlay } from '../hooks/useOverlay';
 import { useScreenRecord } from '../hooks/useScreenRecord';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppSelector } from '../store/hooks';
@@ -18,10 +15,9 @@ import { selectCardsByBookId, selectLabel } from '../store/selectors';
 import { LabelHeading } from './labels/LabelHeading';
 import { LabelMenu } from './labels/LabelMenu';
 
-export function TagScreen({ route, navigation }: StackScreenProps<'Tag'>): ReactNode {
+export function TagScreen({ route }: StackScreenProps<'Tag'>): ReactNode {
   const { t } = useTranslation();
   const { labelId } = route.params;
-  const openOverlay = useOpenOverlay();
   const tag = useScreenRecord(useAppSelector((state) => selectLabel(state, 'tags', labelId)));
   const cardsByBookId = useAppSelector(selectCardsByBookId);
   const scope = useMemo((): Scope => ({ type: 'tag', id: labelId }), [labelId]);
@@ -41,21 +37,7 @@ export function TagScreen({ route, navigation }: StackScreenProps<'Tag'>): React
       showsBook
       cards={cards}
       selection={selection}
-      header={
-        <StackHeader>
-          {cards.length > 0 && <RecallButton scope={scope} />}
-          <IconButton
-            icon={ShareIcon}
-            label={t('labels.exportTag')}
-            onPress={() => navigation.navigate('Export', { scope })}
-          />
-          <IconButton
-            icon={EllipsisVerticalIcon}
-            label={t('common.more')}
-            onPress={() => openOverlay(menu)}
-          />
-        </StackHeader>
-      }
+      header={<ScopeHeader scope={scope} hasCards={cards.length > 0} menu={menu} />}
       listHeader={<LabelHeading kind="tags" label={tag} />}
       emptyState={
         <EmptyState title={t('labels.tags.unusedTitle')} message={t('labels.tags.unusedMessage')} />

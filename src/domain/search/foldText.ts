@@ -17,15 +17,17 @@ const REPLACEMENTS: Record<string, string> = {
 };
 
 /** Combining accents, Hebrew and Arabic vowel marks, the soft hyphen and the zero-width space. */
-const REMOVED_CHARACTERS = '\\u0300-\\u036f\\u05b0-\\u05bd\\u064b-\\u0652\\u00ad\\u200b';
-const FOLDED_CHARACTERS = new RegExp(`[${REMOVED_CHARACTERS}${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const REMOVED_CHARACTER = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u0652\u00ad\u200b]/;
+/** Covers every replaced and removed character. On Hermes a few wide ranges scan faster than an exact list. */
+const CANDIDATE_CHARACTERS = /[\u05b0-\u05bd\u064b-\u0652\u00ad-\u036fς\u200b-\u201e]/g;
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
+function foldCharacter(character: string): string {
+  return REPLACEMENTS[character] ?? (REMOVED_CHARACTER.test(character) ? '' : character);
+}
 
 /** The form in which text is searched: without case, accents, ligatures or curly quotes. */
 export function foldText(text: string): string {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(FOLDED_CHARACTERS, (character) => REPLACEMENTS[character] ?? '');
+  return text.normalize('NFKD').toLowerCase().replace(CANDIDATE_CHARACTERS, foldCharacter);
 }
