@@ -8,13 +8,20 @@ import type { Clipping, ParsedBook, ParsedFile, UnparsedBlock, UnparsedReason } 
 /** Receives what a parser finds, applies the rules that all formats share, and groups clippings by book. */
 export class ClippingCollector {
   private readonly booksByKey = new Map<string, ParsedBook>();
+  private readonly booksByRawKey = new Map<string, ParsedBook>();
   private readonly unparsedBlocks: UnparsedBlock[] = [];
 
   getBook(rawIdentity: BookIdentity): ParsedBook {
+    // Most records repeat a title and author exactly, and normalising them is slow on Hermes.
+    const rawKey = `${rawIdentity.title}\0${rawIdentity.author}`;
+    const knownBook = this.booksByRawKey.get(rawKey);
+    if (knownBook) return knownBook;
+
     const identity = cleanBookIdentity(rawIdentity);
     const key = getBookKey(identity);
     const book = this.booksByKey.get(key) ?? { ...identity, clippings: [] };
     this.booksByKey.set(key, book);
+    this.booksByRawKey.set(rawKey, book);
     return book;
   }
 
