@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackupError } from '../domain/backup/format';
+import { describeBackupError } from '../i18n/errorMessages';
 import { logError } from '../services/logError';
 import { useToast } from './useToast';
 
@@ -14,7 +16,9 @@ export function useFailureToast(): TryOperation {
     (operation, promise) =>
       promise.catch((error) => {
         logError(operation, error);
-        showToast(t(`failures.${operation}`));
+        showToast(
+          error instanceof BackupError ? describeBackupError(error).title : t(`failures.${operation}`),
+        );
         return null;
       }),
     [showToast, t],

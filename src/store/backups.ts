@@ -1,7 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
-import { BACKUP_HEADER_BYTE_COUNT, BackupError, hasBackupHeader, type Backup } from '../domain/backup/format';
+import {
+  BACKUP_HEADER_BYTE_COUNT,
+  BackupError,
+  hasBackupHeader,
+  MAX_BACKUP_BYTES,
+  type Backup,
+} from '../domain/backup/format';
 import { parseBackup } from '../domain/backup/parseBackup';
 import { serializeBackup } from '../domain/backup/serializeBackup';
 import { updateSettings } from '../domain/library/settings';
@@ -45,6 +51,7 @@ export function readBackupFile(file: IncomingFile, taskOptions?: TaskOptions): A
   return (dispatch, _getState, { services: { incomingFiles } }) =>
     consumeIncomingFile(incomingFiles, file, async () => {
       if (!(await dispatch(isBackupFile(file)))) throw new BackupError('foreign');
+      if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError('too_large');
       return runTask(parseBackup(await incomingFiles.readBytes(file, file.byteCount)), taskOptions);
     });
 }

@@ -48,19 +48,21 @@ export const CardRow = memo(function CardRow({
         onSwipe: () => onToggleListed(card),
       }}
     >
-      <Touchable
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelecting ? isSelected : undefined}
-        accessibilityHint={card.inReviewList ? t('card.inReviewList') : undefined}
-        onPress={() => (isSelecting ? onToggleSelected(card) : onOpen(card))}
-        onLongPress={() => onToggleSelected(card)}
-        style={styles.row}
-      >
-        <Panel style={[styles.panel, isSelected && styles.selected]}>
-          {isSelecting && <CheckMark isChecked={isSelected} />}
-          <CardPreview card={card} book={book} terms={terms} />
-        </Panel>
-      </Touchable>
+      {(isDragging) => (
+        <Touchable
+          role={isSelecting ? 'checkbox' : 'button'}
+          aria-checked={isSelecting ? isSelected : undefined}
+          accessibilityHint={card.inReviewList ? t('card.inReviewList') : undefined}
+          onPress={() => !isDragging && (isSelecting ? onToggleSelected(card) : onOpen(card))}
+          onLongPress={() => !isDragging && onToggleSelected(card)}
+          style={styles.row}
+        >
+          <Panel style={[styles.panel, isSelected && styles.selected]}>
+            {isSelecting && <CheckMark isChecked={isSelected} />}
+            <CardPreview card={card} book={book} terms={terms} />
+          </Panel>
+        </Touchable>
+      )}
     </SwipeView>
   );
 });

@@ -27,7 +27,8 @@ interface SwipeViewProps {
   isEnabled?: boolean;
   testID: string;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** `isDragging` lasts until the content is back in position. */
+  children: (isDragging: boolean) => ReactNode;
 }
 
 function SwipeHint({ action }: { action: SwipeAction }): ReactNode {
@@ -55,8 +56,7 @@ export function SwipeView({
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const maxOffset = rightSwipe ? UNREACHABLE_DISTANCE : 0;
 
-  function finishDrag(distance: number): void {
-    setIsDragging(false);
+  function triggerAction(distance: number): void {
     if (distance <= -TRIGGER_DISTANCE) leftSwipe.onSwipe();
     if (distance >= TRIGGER_DISTANCE) rightSwipe?.onSwipe();
   }
@@ -69,8 +69,8 @@ export function SwipeView({
     .onStart(() => scheduleOnRN(setIsDragging, true))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, maxOffset)))
     .onEnd(({ translationX }, isReleased) => {
-      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
-      scheduleOnRN(finishDrag, isReleased ? translationX : 0);
+      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }, () => scheduleOnRN(setIsDragging, false)));
+      if (isReleased) scheduleOnRN(triggerAction, translationX);
     });
 
   return (
@@ -82,7 +82,7 @@ export function SwipeView({
             {rightSwipe && <SwipeHint action={rightSwipe} />}
           </View>
         )}
-        <Animated.View style={[style, isDragging && styles.dragged, position]}>{children}</Animated.View>
+        <Animated.View style={[style, position]}>{children(isDragging)}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -98,5 +98,4 @@ const styles = StyleSheet.create({
   },
   hint: { width: TRIGGER_DISTANCE, alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm },
   hintLabel: { textAlign: 'center' },
-  dragged: { pointerEvents: 'none' },
 });

@@ -4,6 +4,8 @@ export const BACKUP_FORMAT_NAME = 'quotefold-backup';
 
 /** Restore parses a backup as one string, and a Hermes string holds at most 2^28 code units. */
 export const MAX_BACKUP_LENGTH = 250_000_000;
+/** One UTF-16 code unit takes at most 3 bytes. */
+export const MAX_BACKUP_BYTES = 3 * MAX_BACKUP_LENGTH;
 
 /** The format name is the first property of a backup, so it lies within this many bytes. */
 export const BACKUP_HEADER_BYTE_COUNT = 256;

@@ -14,7 +14,7 @@ import { selectAuthorSummaries, selectBookSummaries } from '../../store/selector
 import { SPACING } from '../../theme/tokens';
 import { renderAuthorRow } from './AuthorRow';
 
-const MIN_GROUPING_WIDTH = 140;
+const MIN_GROUPING_WIDTH = 128;
 const GROUPINGS = ['books', 'authors'] as const;
 type Grouping = (typeof GROUPINGS)[number];
 

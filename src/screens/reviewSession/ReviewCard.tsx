@@ -56,26 +56,33 @@ export function ReviewCard({ card, onAnswer }: ReviewCardProps): ReactNode {
           onSwipe: () => onAnswer('mastered'),
         }}
       >
-        <Panel style={styles.panel}>
-          <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-            <Pressable accessible={false} onPress={reveal} style={styles.face}>
-              <Icon icon={QuoteIcon} color="primary" size={26} />
-              <Text variant={getExcerptVariant(card.excerpt, width * height)}>{card.excerpt}</Text>
-            </Pressable>
-            {isRevealed && (
-              <View
-                onLayout={({ nativeEvent }) =>
-                  scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced })
-                }
-              >
-                <CardDetails card={card} />
-              </View>
+        {(isDragging) => (
+          <Panel style={styles.panel}>
+            <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+              <Pressable accessible={false} disabled={isDragging} onPress={reveal} style={styles.face}>
+                <Icon icon={QuoteIcon} color="primary" size={26} />
+                <Text variant={getExcerptVariant(card.excerpt, width * height)}>{card.excerpt}</Text>
+              </Pressable>
+              {isRevealed && (
+                <View
+                  onLayout={({ nativeEvent }) =>
+                    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced })
+                  }
+                >
+                  <CardDetails card={card} />
+                </View>
+              )}
+            </ScrollView>
+            {!isRevealed && (
+              <Button
+                variant="text"
+                label={t('review.reveal')}
+                onPress={reveal}
+                style={styles.revealButton}
+              />
             )}
-          </ScrollView>
-          {!isRevealed && (
-            <Button variant="text" label={t('review.reveal')} onPress={reveal} style={styles.revealButton} />
-          )}
-        </Panel>
+          </Panel>
+        )}
       </SwipeView>
     </Animated.View>
   );
