@@ -42,6 +42,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a test file loads and transforms React Native.
   testTimeout: 120_000,
+  // A worker with a larger heap takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     { ...sharedOptions, displayName: 'logic', testMatch: ['<rootDir>/test/**/*.test.ts'] },
     createPlatformProject('ios'),
