@@ -45,6 +45,12 @@ describe('Readwise CSV', () => {
     expect(parseContent(`,${HEADER}\n,${ROW}`.replaceAll(',', '\t')).books).toEqual(parseContent(CSV).books);
   });
 
+  it('does not attach a note that a Kindle import made into a card', () => {
+    const { library } = importText(buildBlock({ label: 'Note on page 9 | Location 140', text: 'My note' }));
+
+    expect(importText(CSV, library).summary).toMatchObject({ attachedNoteCount: 0, duplicateCount: 1 });
+  });
+
   it('keeps the tags of a repeated row', () => {
     expect(importText(CSV + ROW.replace(',time,', ',craft,')).cards[0].tagIds).toHaveLength(2);
   });

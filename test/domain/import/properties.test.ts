@@ -35,6 +35,7 @@ const blockArbitrary = fc
       'Trees remember winters',
       'A harbour',
       'Ask why',
+      'long '.repeat(60),
       'long '.repeat(1_000),
     ),
   })

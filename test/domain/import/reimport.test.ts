@@ -78,6 +78,25 @@ describe('a later version in a grown file', () => {
     ]);
   });
 
+  it('is added beside a card that the reader typed', () => {
+    const typed = buildLibrary({ cards: [buildCard({ location: '10-12' })] });
+
+    expect(importText(RESIZED_FILE, typed).cards).toHaveLength(2);
+  });
+
+  it('leaves alone a card from another page that has the text of the earlier version', () => {
+    const pageBlocks = [
+      ['7', 'Trees'],
+      ['9', 'Trees'],
+      ['9', 'Trees remember'],
+    ].map(([page, text]) => buildBlock({ label: `Highlight on page ${page}`, text }));
+
+    expect(importText(pageBlocks.join('')).cards).toMatchObject([
+      { page: 7, excerpt: 'Trees' },
+      { page: 9, excerpt: 'Trees remember' },
+    ]);
+  });
+
   it('updates a card that differs only after its first 200 characters', () => {
     const [draft, final] = ['', ' The end.'].map((ending) =>
       buildBlock({ label: 'Note on Location 90', text: 'a'.repeat(250) + ending }),
@@ -107,6 +126,14 @@ it('makes a card of a note that would overflow the comment', () => {
   const longNote = buildBlock({ label: 'Note on Location 11', text: 'a'.repeat(4_995) });
 
   expect(importText(FILE + longNote).cards).toMatchObject([{ comment: 'My note' }, { kind: 'note' }]);
+});
+
+it('keeps an overflowing note that starts by quoting its highlight', () => {
+  const text =
+    buildBlock({ text: 'a'.repeat(300) }) +
+    buildBlock({ label: 'Note on Location 10-12', text: 'a'.repeat(5_001) });
+
+  expect(importText(text).cards).toMatchObject([{ kind: 'highlight' }, { kind: 'note' }]);
 });
 
 it('treats a typed card with the same text as a duplicate', () => {

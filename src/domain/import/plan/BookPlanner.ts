@@ -1,5 +1,5 @@
 import { hashText } from '../../hash';
-import { formatLocation } from '../../location';
+import { visitItems, type Task } from '../../task';
 import { normalizeText } from '../../text';
 import type { Card, ChangeContext, SourceFormat, Tombstone } from '../../types';
 import { getPageNumber } from '../page';
@@ -28,6 +28,7 @@ export class BookPlanner {
   readonly restoredTombstones: Tombstone[] = [];
 
   private readonly storedCardsById = new Map<string, Card>();
+  private readonly keptTexts = new Set<string>();
   private readonly duplicateIndex: DuplicateIndex;
   private readonly bookId: string;
   private readonly context: PlanningContext;
@@ -48,7 +49,13 @@ export class BookPlanner {
     if (!this.context.shouldRestoreDeleted) this.duplicateIndex.addNotes(tombstone.source);
   }
 
-  planEntry(entry: Entry): void {
+  *planEntries(entries: Entry[]): Task<void> {
+    for (const entry of entries.concat(entries.flatMap(({ notes }) => notes)))
+      this.keptTexts.add(entry.normalizedText);
+    yield* visitItems(entries, (entry) => this.planEntry(entry));
+  }
+
+  private planEntry(entry: Entry): void {
     const matches = this.duplicateIndex.findMatches(entry);
     const card = this.findCard(matches);
     const outdatedCard = this.findOutdatedCard(entry);
@@ -80,9 +87,10 @@ export class BookPlanner {
   /** Finds the card that an earlier import made from an earlier version of `entry`, if it is unedited. */
   private findOutdatedCard(entry: Entry): Card | undefined {
     for (const version of entry.supersededEntries) {
-      if (version.normalizedText === entry.normalizedText) continue;
+      // A card with this text belongs to the entry that keeps it.
+      if (this.keptTexts.has(version.normalizedText)) continue;
       const card = this.findCard(this.duplicateIndex.findMatches(version));
-      if (card && isUneditedImport(card, version)) return card;
+      if (card?.source.format === this.context.format && isUneditedImport(card, version)) return card;
     }
     return undefined;
   }
@@ -141,12 +149,9 @@ export class BookPlanner {
 
   /** Whether an earlier import stored `note` as a card, because it had no highlight or did not fit. */
   private wasImportedAsCard(note: Entry): boolean {
-    const location = formatLocation(note.clipping.location);
     const page = getPageNumber(note.clipping);
     return this.duplicateIndex
       .findMatches(note)
-      .some(
-        (match) => match.source.kind === 'note' && match.location === location && match.source.page === page,
-      );
+      .some(({ source }) => source.page === page || source.format !== this.context.format);
   }
 }

@@ -77,6 +77,10 @@ export class DuplicateIndex {
     const exactMatches =
       this.fingerprintsByLocationAndText.get(joinKey(formatLocation(clipping.location), textKey)) ?? [];
     const candidates = this.otherFormatFingerprintsByText.get(textKey) ?? [];
-    return exactMatches.concat(candidates.filter((candidate) => canBeSamePosition(candidate, clipping)));
+    const matches = exactMatches.concat(
+      candidates.filter((candidate) => canBeSamePosition(candidate, clipping)),
+    );
+    // A note that quotes its highlight is not a duplicate of it.
+    return matches.filter(({ source }) => source.kind === clipping.kind);
   }
 }

@@ -34,8 +34,7 @@ function* planBook(
     planner.counts.mergedVersionCount += result.mergedVersionCount;
   }
 
-  const planningTask = visitItems(entries, (entry) => planner.planEntry(entry));
-  yield* scaleProgress(planningTask, 0.6, 1);
+  yield* scaleProgress(planner.planEntries(entries), 0.6, 1);
   const { counts, changedCardsById, restoredTombstones } = planner;
   return { key, book, isNewBook, counts, changedCards: [...changedCardsById.values()], restoredTombstones };
 }
