@@ -46,7 +46,9 @@ export class SnapshotStore {
     if (isLibraryEmpty(backup.library)) return this.deleteSnapshots();
     return this.enqueue(async () => {
       const latestFile = await this.findLatestFile();
-      if (latestFile?.revision === revision) return;
+      // An interruption can leave the previous file beside a current one.
+      if (latestFile?.revision === revision)
+        return clearDirectory(this.files, 'snapshots', [latestFile.path]);
       const path = `snapshots/${(latestFile?.sequenceNumber ?? 0) + 1}-${revision}.json`;
       await runTask(assertConsistentLibrary(backup.library));
       await writeFileAtomically(this.files, path, serializeBackup(backup));

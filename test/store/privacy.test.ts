@@ -89,3 +89,14 @@ it('does not report success for Delete all data while old chunks remain', async 
 
   await expect(store.dispatch(deleteAllData())).rejects.toThrow('could not be removed');
 });
+
+it('removes an old snapshot that an interruption left beside the current one', async () => {
+  const { store, services } = await launchStoreWith(buildLibrary());
+  await store.dispatch(updateSnapshot());
+  const currentPaths = services.files.getPaths();
+  services.files.texts.set('snapshots/0-old.json', 'Deleted text');
+
+  await (await launchStore(services)).dispatch(updateSnapshot());
+
+  expect(services.files.getPaths()).toEqual(currentPaths);
+});
