@@ -27,6 +27,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A swipeable row must not block vertical scrolling on a touch screen. */
+      [style*='touch-action: none'] {
+        touch-action: pan-y !important;
+      }
       @media (hover: hover) and (min-width: 500px) {
         #root {
           width: 390px;

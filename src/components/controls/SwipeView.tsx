@@ -74,7 +74,7 @@ export function SwipeView({
     });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={style}>
         {isDragging && (
           <View aria-hidden style={styles.hints}>
