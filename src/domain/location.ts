@@ -46,3 +46,7 @@ export function formatLocation(range: LocationRange | null): string | null {
 export function areOverlapping(first: LocationRange, second: LocationRange): boolean {
   return first.start <= second.end && second.start <= first.end;
 }
+
+export function areEqualLocations(first: LocationRange | null, second: LocationRange | null): boolean {
+  return first?.start === second?.start && first?.end === second?.end;
+}

@@ -18,6 +18,11 @@ async function appendPieces(files: FileService, path: string, pieces: Iterable<s
   await files.appendText(path, buffer);
 }
 
+/** Logs a failure and does not reject, so that a cleanup cannot hide the error that caused it. */
+export function tryDeleteFile(files: FileService, path: string): Promise<void> {
+  return files.deleteFile(path).catch((error) => logError('deleteFile', error));
+}
+
 /** Writes `pieces` without blocking the screen. `path` must not exist, and is created only when complete. */
 export async function writeFileAtomically(
   files: FileService,
@@ -30,7 +35,7 @@ export async function writeFileAtomically(
     await appendPieces(files, partialPath, pieces);
     await files.moveFile(partialPath, path);
   } catch (error) {
-    await files.deleteFile(partialPath).catch((deleteError) => logError('deleteFile', deleteError));
+    await tryDeleteFile(files, partialPath);
     throw error;
   }
 }

@@ -4,8 +4,7 @@ import { getExportCards, renderExport, type ExportOptions } from '../domain/expo
 import { getScopeName } from '../domain/library/queries';
 import { updateSettings } from '../domain/library/settings';
 import type { ExportRecord, Library, Scope } from '../domain/types';
-import { logError } from '../services/logError';
-import { deleteRecordsAndFiles, writeFileAtomically } from '../storage/files';
+import { deleteRecordsAndFiles, tryDeleteFile, writeFileAtomically } from '../storage/files';
 import type { AppThunk } from './types';
 import { writeLibrary } from './write';
 
@@ -40,7 +39,7 @@ export function exportScope(scope: Scope, options: ExportOptions): AppThunk<Prom
     try {
       await dispatch(writeLibrary((currentLibrary) => addExportRecord(currentLibrary, record)));
     } catch (error) {
-      await files.deleteFile(record.filePath).catch((deleteError) => logError('deleteFile', deleteError));
+      await tryDeleteFile(files, record.filePath);
       throw error;
     }
     return record;

@@ -15,7 +15,7 @@ export interface AnsweredCard {
 
 export interface ReviewSession {
   options: SessionOptions;
-  /** The current card first. In random mode it is the only one. Empty when the session has ended. */
+  /** The current card first. In random mode it is the only one. Empty when no card is left. */
   queue: CardReference[];
   answeredCards: AnsweredCard[];
   isFinishedEarly: boolean;

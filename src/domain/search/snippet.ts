@@ -12,7 +12,9 @@ export interface TextSpan {
 const SNIPPET_LENGTH = 400;
 
 export function containsAnyTerm(text: string, terms: SearchTerm[]): boolean {
-  return terms.some((term) => containsTerm(foldText(text), term));
+  if (terms.length === 0) return false;
+  const foldedText = foldText(text);
+  return terms.some((term) => containsTerm(foldedText, term));
 }
 
 /** Returns, for each of `characters`, whether it is part of a match. */

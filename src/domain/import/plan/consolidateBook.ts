@@ -1,4 +1,5 @@
 // The planning rules that look only at the file: repeats, versions, and which highlight a note belongs to.
+import { areEqualLocations } from '../../location';
 import { scaleProgress, visitItems, type Task } from '../../task';
 import { normalizeText } from '../../text';
 import type { Clipping } from '../types';
@@ -19,8 +20,7 @@ function isRepeat(earlier: Entry, later: Entry): boolean {
     earlier.normalizedText === later.normalizedText &&
     earlier.clipping.kind === later.clipping.kind &&
     earlier.clipping.parent === later.clipping.parent &&
-    earlier.clipping.location?.start === later.clipping.location?.start &&
-    earlier.clipping.location?.end === later.clipping.location?.end
+    areEqualLocations(earlier.clipping.location, later.clipping.location)
   );
 }
 

@@ -1,4 +1,5 @@
 // A Kindle appends a block each time the reader resizes a highlight or saves a note, and keeps the old block.
+import { areEqualLocations } from '../../location';
 import type { Entry } from './entry';
 
 const MIN_SHARED_NOTE_FRACTION = 0.8;
@@ -35,9 +36,7 @@ function isAutosave({ clipping: earlier }: Entry, { clipping: later }: Entry): b
 
 function isRevisedNote(earlier: Entry, later: Entry): boolean {
   const { location, parent } = later.clipping;
-  const earlierLocation = earlier.clipping.location;
-  if (!location || location.start !== earlierLocation?.start || location.end !== earlierLocation.end)
-    return false;
+  if (!location || !areEqualLocations(location, earlier.clipping.location)) return false;
   if (parent !== earlier.clipping.parent) return false;
   return (
     isAutosave(earlier, later) ||
